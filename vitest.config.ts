@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const serverTests = ['apps/server/{src,test}/**/*.test.ts'];
+const slow = { testTimeout: 60_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { ...slow, name: 'packages', include: ['packages/*/{src,test}/**/*.test.ts'] } },
+      { test: { ...slow, name: 'server', include: serverTests } },
+      {
+        test: {
+          ...slow,
+          name: 'mysql',
+          include: serverTests,
+          globalSetup: 'apps/server/test/support/mysql-setup.ts',
+        },
+      },
+      { test: { ...slow, name: 'e2e', include: ['e2e/**/*.test.ts'], testTimeout: 180_000 } },
+    ],
+  },
+});
