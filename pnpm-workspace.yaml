@@ -38,7 +38,12 @@ catalog:
   commander: 15.1.0
   compression: 1.8.2
   cors: 2.8.6
+  csv-parse: 7.0.3
+  dom-serializer: 3.2.0
+  domhandler: 6.0.2
+  domutils: 4.3.0
   dotenv: 18.0.10
+  entities: 9.0.1
   expo: 58.0.26
   expo-background-task: 58.0.13
   expo-calendar: 58.0.8
@@ -64,13 +69,16 @@ catalog:
   express: 5.3.0
   express-rate-limit: 8.7.6
   fast-check: 5.0.1
+  file-type: 22.4.0
   helmet: 9.0.0
+  htmlparser2: 12.1.0
   jest: 30.5.2
   jest-expo: 58.0.16
   kysely: 0.29.10
   minisearch: 7.3.0
   mobx: 7.1.8
   mobx-react-lite: 5.1.4
+  mp4box: 2.4.1
   multer: 2.5.0
   mysql2: 3.27.0
   nodemailer: 11.4.4
@@ -95,6 +103,7 @@ catalog:
   sanitize-html: 2.19.0
   smtp-server: 3.23.8
   swr: 2.5.1
+  temml: 0.14.0
   test-renderer: 1.3.0
   ts-fsrs: 6.0.1
   tsup: 9.0.0
