@@ -17,6 +17,7 @@ catalog:
   '@expo-google-fonts/inter': 0.4.3
   '@expo/metro-runtime': 58.0.19
   '@expo/vector-icons': 15.1.1
+  '@node-rs/argon2': 2.2.2
   '@react-native-community/datetimepicker': 9.2.1
   '@react-native/jest-preset': 0.88.1
   '@shopify/flash-list': 2.3.2
@@ -72,6 +73,7 @@ catalog:
   file-type: 22.4.0
   helmet: 9.0.0
   htmlparser2: 12.1.0
+  image-size: 2.4.0
   jest: 30.5.2
   jest-expo: 58.0.16
   kysely: 0.29.10
