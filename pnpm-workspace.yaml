@@ -77,6 +77,7 @@ catalog:
   jest: 30.5.2
   jest-expo: 58.0.16
   kysely: 0.29.10
+  media-captions: 1.0.4
   minisearch: 7.3.0
   mobx: 7.1.8
   mobx-react-lite: 5.1.4
