@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+
+export type ListHandle<Item> = FlashListRef<Item>;
+
+export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Scrolls away with the rows; its children are spaced like a screen's. */
+  header?: ReactNode;
+  /** Shown under the header when there are no rows. */
+  empty?: ReactElement;
+  /** Leaves room above the header, for a screen with no back button or title of its own. */
+  topmost?: boolean;
+  ref?: Ref<ListHandle<Item>>;
+}
+
+/** A list that mounts only the rows in view. Rows are recycled, so they should keep no state. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  const { renderItem, header, empty, topmost, ...rest } = props;
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // It would hold on to a row when a search or filter replaces the rows around it.
+      maintainVisibleContentPosition={FREE_POSITION}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        header ? <View style={[styles.header, topmost && styles.topmost]}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      {...rest}
+      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+    />
+  );
+}
+
+const FREE_POSITION = { disabled: true };
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.lg },
+  header: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  topmost: { paddingTop: space.xxl },
+  row: { paddingHorizontal: space.lg, paddingBottom: 10 },
+});

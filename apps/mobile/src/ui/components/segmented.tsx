@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../theme/theme-context';
+import { radius, space } from '../theme/tokens';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface SegmentedProps<Value> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `tab` where the segments switch between panels. */
+  role?: 'radio' | 'tab';
+}
+
+export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
+  const { label, options, value, onChange, role = 'radio' } = props;
+  const styles = useStyles();
+  const { colors, tints } = useTheme();
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role={role}
+            {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.face, chosen && styles.chosen]}>
+              <Text
+                variant="caption"
+                strong={chosen}
+                center
+                color={chosen ? colors.text : tints.neutral.ink}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // Segments wrap onto more lines at large text sizes.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.lg,
+    backgroundColor: colors.sunken,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', padding: space.xs },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radius.md,
+  },
+  chosen: { backgroundColor: colors.raised },
+}));
