@@ -46,3 +46,14 @@ export function mergeProgress(
   const completed = current?.completed === true || isComplete(maxWatchedSec, durationSec);
   return { studentId, classId, ...merged, maxWatchedSec, completed };
 }
+
+/** Whether a position counts as the class's end. The margin forgives leaving in the last words. */
+export function isAtEnd(positionSec: number, durationSec: number): boolean {
+  const marginSec = Math.min(10, Math.max(1, durationSec * 0.02));
+  return positionSec > 0 && positionSec >= durationSec - marginSec;
+}
+
+/** Where a class opens: where it was left, or at the start once it was watched to the end. */
+export function resumePosition(progress: ClassProgress | undefined, durationSec: number): number {
+  return !progress || isAtEnd(progress.positionSec, durationSec) ? 0 : progress.positionSec;
+}

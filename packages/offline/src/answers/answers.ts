@@ -1,0 +1,7 @@
+import type { Core } from '../core';
+
+export class Answers {
+  constructor(readonly core: Core) {}
+
+  async load(): Promise<void> {}
+}

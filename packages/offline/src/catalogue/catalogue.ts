@@ -1,0 +1,7 @@
+import type { Core } from '../core';
+
+export class Catalogue {
+  constructor(readonly core: Core) {}
+
+  async load(): Promise<void> {}
+}

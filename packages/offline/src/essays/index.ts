@@ -1,0 +1,2 @@
+export { Essays } from './essays';
+export type { EssayPorts } from './ports';

@@ -1,0 +1,2 @@
+export { Reminders } from './reminders';
+export type { ReminderPorts } from './ports';
