@@ -1,0 +1,21 @@
+import type { ClassOutline, ObjectiveQuestion, ReviewItem } from '@lectern/domain';
+import type { LocalDay } from '@lectern/domain/schedule';
+
+/** What an item points to, as far as this phone knows. */
+export type ReviewSubject =
+  | { kind: 'class'; outline: ClassOutline }
+  | { kind: 'question'; outline: ClassOutline; question: ObjectiveQuestion }
+  /** Added on another device; its text comes with the next sync. */
+  | { kind: 'not-fetched'; outline?: ClassOutline }
+  /** No longer published. `question` is the text last seen. */
+  | { kind: 'withdrawn'; outline?: ClassOutline; question?: ObjectiveQuestion };
+
+/** One item of the list, with all that a screen shows of it. */
+export interface ReviewEntry {
+  key: string;
+  item: ReviewItem;
+  subject: ReviewSubject;
+  dueDay: LocalDay;
+  /** Never true of a withdrawn item, since it cannot be reviewed. */
+  due: boolean;
+}
