@@ -17,6 +17,7 @@ catalog:
   '@expo-google-fonts/inter': 0.4.3
   '@expo/metro-runtime': 58.0.19
   '@expo/vector-icons': 15.1.1
+  '@fontsource/stix-two-math': 5.3.0
   '@node-rs/argon2': 2.2.2
   '@react-native-community/datetimepicker': 9.2.1
   '@react-native/jest-preset': 0.88.1
@@ -46,6 +47,7 @@ catalog:
   dotenv: 18.0.10
   entities: 9.0.1
   expo: 58.0.26
+  expo-asset: 58.0.21
   expo-background-task: 58.0.13
   expo-calendar: 58.0.8
   expo-constants: 58.0.17
