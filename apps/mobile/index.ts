@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { launch } from '@/shell/launch';
+
+launch();

@@ -17,6 +17,8 @@ export interface ScreenProps extends Partial<ScreenTitleProps> {
   scroll?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Fades the ground from green, as on the sign-in screens. */
+  gradient?: boolean;
   children?: ReactNode;
   testID?: string;
 }
@@ -37,7 +39,10 @@ export function Screen(props: ScreenProps): ReactElement {
     paddingRight: insets.right,
   };
   return (
-    <View testID={props.testID} style={[styles.screen, safeArea]}>
+    <View
+      testID={props.testID}
+      style={[styles.screen, props.gradient && styles.gradient, safeArea]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {onBack && (
           <View style={[styles.column, styles.bar]}>
@@ -67,8 +72,11 @@ export function Screen(props: ScreenProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, tints }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
+  gradient: {
+    backgroundImage: `linear-gradient(170deg, ${tints.brand.fill}, ${colors.ground} 80%)`,
+  },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   bar: {

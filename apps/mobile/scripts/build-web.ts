@@ -1,0 +1,28 @@
+import { execFileSync } from 'node:child_process';
+import { generateSW } from 'workbox-build';
+
+const OUTPUT = 'dist/web';
+
+/** The API and the pages that the server writes itself, which the app must not stand in for. */
+const SERVER_PATHS = /^\/(api|health|media|reset-password)([/?]|$)/;
+
+execFileSync('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], { stdio: 'inherit' });
+
+const { warnings } = await generateSW({
+  globDirectory: OUTPUT,
+  // Packages' assets are exported under a dot folder, which `**` skips.
+  globPatterns: ['**/*', 'assets/**/.pnpm/**/*'],
+  globIgnores: ['metadata.json'],
+  maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+  swDest: `${OUTPUT}/service-worker.js`,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  navigateFallback: '/index.html',
+  navigateFallbackDenylist: [SERVER_PATHS],
+  cleanupOutdatedCaches: true,
+  // A newer build waits for the open page to close, since that page may still load its own files.
+  clientsClaim: true,
+});
+
+// A file left out of the cache would break the app only once it is offline.
+if (warnings.length > 0) throw new Error(warnings.join('\n'));

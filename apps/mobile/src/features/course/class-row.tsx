@@ -1,0 +1,47 @@
+import { type ClassOutline, percentOf } from '@lectern/domain';
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useEngine } from '@/shell';
+import { formatMinutes, IconTile, ListRow, plural, ProgressBar } from '@/ui';
+
+export function openClass(classId: string): void {
+  router.push(`/class/${classId}`);
+}
+
+interface ClassRowProps {
+  outline: ClassOutline;
+  /** Names the class's discipline, in a list that mixes several. */
+  withDiscipline?: boolean;
+}
+
+export const ClassRow = observer(function ClassRow(props: ClassRowProps): ReactElement {
+  const { id, title, order, durationSec, questionCount, essayCount, disciplineId } = props.outline;
+  const engine = useEngine();
+  const progress = engine.progress.of(id);
+  const watched = progress?.completed === true;
+  const percent = percentOf(progress?.maxWatchedSec ?? 0, durationSec);
+  const begun = !watched && percent > 0;
+  const exercises = questionCount + essayCount;
+  const status = null;
+
+  const facts = [
+    props.withDiscipline && engine.course.disciplineById(disciplineId)?.title,
+    formatMinutes(durationSec),
+    exercises > 0 && plural(exercises, 'exercise'),
+  ].filter(Boolean);
+  const spoken = [title, watched && 'watched', begun && `${percent}% played`, ...facts];
+
+  return (
+    <ListRow
+      title={title}
+      caption={facts.join(' · ')}
+      status={status}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      leading={watched ? <IconTile icon="checkmark" /> : <IconTile text={order} tint="neutral" />}
+      onPress={() => openClass(id)}
+    >
+      {begun && <ProgressBar percent={percent} />}
+    </ListRow>
+  );
+});

@@ -1,0 +1,72 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useEngine } from '@/shell';
+import { Banner, plural, showToast } from '@/ui';
+
+/** What the student should know before studying: enrolment, connection and unsent work. */
+export const SyncNotices = observer(function SyncNotices(): ReactElement {
+  const { account, device, queue, sync, report } = useEngine();
+  const { notSynced, refusals, unsent } = queue;
+  const [stuck] = notSynced;
+  const [refusal] = refusals;
+
+  function showFailure(error: unknown): void {
+    report(error);
+    showToast("Couldn't save on this phone. Free some space, then try again.", { error: true });
+  }
+
+  return (
+    <>
+      {!account.enrolled && (
+        <Banner
+          tint="due"
+          title="Your enrolment has ended"
+          message="Classes no longer play, but your progress is kept. Contact your college to enrol again."
+        />
+      )}
+      {device.offline && (
+        <Banner
+          icon="cloud-offline-outline"
+          title="You're offline"
+          message={
+            unsent.length > 0
+              ? `${plural(unsent.length, 'change')} saved on this phone will sync when you reconnect.`
+              : 'Downloaded classes still play.'
+          }
+        />
+      )}
+      {!device.offline && !stuck && sync.failure && (
+        <Banner
+          icon="sync-outline"
+          title="Couldn't check for updates"
+          message={sync.failure.message}
+          action={{ label: 'Retry', onPress: () => void sync.runNow() }}
+        />
+      )}
+      {stuck && (
+        <Banner
+          tint="due"
+          icon="sync-outline"
+          title={`${plural(notSynced.length, 'change')} not synced`}
+          message={`Kept on this phone: ${queue.describe(stuck)}${andOthers(notSynced.length)}.`}
+          action={{ label: 'Retry', onPress: () => void queue.retry().catch(showFailure) }}
+        />
+      )}
+      {refusal && (
+        <Banner
+          tint="danger"
+          title={`Not saved: ${refusal.subject}`}
+          message={refusal.message}
+          action={{
+            label: refusals.length > 1 ? `Next (${refusals.length - 1} more)` : 'Dismiss',
+            onPress: () => void queue.dismiss(refusal).catch(showFailure),
+          }}
+        />
+      )}
+    </>
+  );
+});
+
+function andOthers(count: number): string {
+  return count > 1 ? `, and ${count - 1} more` : '';
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { TextField, type TextFieldProps } from '@/ui';
+
+export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
+  return (
+    <TextField
+      label="E-mail"
+      placeholder="name@college.edu"
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

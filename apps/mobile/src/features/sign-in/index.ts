@@ -1,0 +1,2 @@
+export { ForgotPasswordScreen } from './forgot-password-screen';
+export { SignInScreen } from './sign-in-screen';

@@ -1,0 +1,3 @@
+import type { EssayPorts } from '@lectern/offline/essays';
+
+export const essayPorts: EssayPorts = {};

@@ -1,0 +1,3 @@
+import type { DownloadPorts } from '@lectern/offline/downloads';
+
+export const downloadPorts: DownloadPorts = {};

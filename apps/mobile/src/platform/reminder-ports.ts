@@ -1,0 +1,3 @@
+import type { ReminderPorts } from '@lectern/offline/reminders';
+
+export const reminderPorts: ReminderPorts = {};

@@ -1,0 +1,4 @@
+/** Settles once this process may open the students' databases. A phone runs only one. */
+export function claimStorage(_onHeldElsewhere: () => void): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,1 @@
+export { useEngine, useSession } from './contexts';

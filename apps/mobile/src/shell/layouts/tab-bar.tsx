@@ -1,0 +1,87 @@
+import { router, usePathname } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
+
+export const TABS = [
+  { name: 'index', href: '/', label: 'Home', icon: 'home' },
+  { name: '(course)', href: '/course', label: 'Course', icon: 'book' },
+  { name: 'catalogue', href: '/catalogue', label: 'Catalogue', icon: 'compass' },
+  { name: 'review', href: '/review', label: 'Review', icon: 'repeat' },
+  { name: 'profile', href: '/profile', label: 'Profile', icon: 'person' },
+] as const;
+
+export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactElement {
+  const { state, navigateToTab, insets } = props;
+  const styles = useStyles();
+  const pathname = usePathname();
+  const current = state.routes[state.index];
+  const dueCount = 0;
+
+  function open(tab: (typeof TABS)[number]): void {
+    const route = state.routes.find(({ name }) => name === tab.name);
+    if (!route) return;
+    if (route !== current) navigateToTab(route.key);
+    // A second tap leads to the tab's first screen, even when a link skipped over it.
+    else if (pathname !== tab.href) router.dismissTo(tab.href);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" aria-label="Sections" style={styles.tabs}>
+        {TABS.map((tab) => {
+          const selected = tab.name === current?.name;
+          const tone = selected ? 'brand' : 'muted';
+          const count = tab.name === 'review' ? dueCount : 0;
+          return (
+            <Touchable
+              key={tab.name}
+              role="tab"
+              aria-selected={selected}
+              aria-label={count > 0 ? `${tab.label}, ${count} due` : tab.label}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={tab.label}
+              onPress={() => open(tab)}
+              style={styles.tab}
+            >
+              <View>
+                <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={23} tone={tone} />
+                {count > 0 && (
+                  <Text allowFontScaling={false} variant="small" center style={styles.badge}>
+                    {count > 99 ? '99+' : String(count)}
+                  </Text>
+                )}
+              </View>
+              <Text allowFontScaling={false} variant="small" tone={tone} style={styles.label}>
+                {tab.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  tab: { flex: 1, height: 58, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+  // Five labels cannot grow on one line. As in the systems' own tab bars, they keep their size.
+  label: { fontSize: 11, lineHeight: 14 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 15,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    fontSize: 11,
+    lineHeight: 18,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    color: colors.onAmber,
+    backgroundColor: colors.amber,
+  },
+}));

@@ -1,0 +1,28 @@
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NO_HEADER } from './plain-stack';
+import { TabBar, TABS } from './tab-bar';
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs screenOptions={NO_HEADER} screenLayout={layOutScreen} tabBar={renderTabBar}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+const layOutScreen = ({ children }: { children: ReactNode }): ReactElement => (
+  <AboveTabBar>{children}</AboveTabBar>
+);
+
+/** The tab bar already clears the home bar, so a tab's screen must not clear it again. */
+function AboveTabBar({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const inner = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={inner}>{children}</SafeAreaInsetsContext>;
+}
