@@ -91,6 +91,7 @@ catalog:
   oxlint: 1.101.0
   oxlint-tsgolint: 7.1.2000
   playwright-core: 1.66.1
+  plist: 6.0.5
   pm2: 7.1.2
   react: 19.3.0
   react-dom: 19.3.0
