@@ -1,0 +1,14 @@
+import { Command } from 'commander';
+import { registerUnenrol } from '../features/enrolment';
+import type { AdminContext } from './context';
+
+export async function runAdmin(args: string[], admin: AdminContext): Promise<void> {
+  const program = new Command('lectern-admin')
+    .description("Manage a college's courses and students. Safe while the server runs.")
+    .exitOverride()
+    .configureOutput({ writeOut: (text) => admin.print(text.trimEnd()) });
+
+  registerUnenrol(program, admin);
+
+  await program.parseAsync(args, { from: 'user' });
+}

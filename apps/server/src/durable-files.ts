@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+
+export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+/** Waits until a file, or a folder's list of names, is on the disk. */
+export async function flushToDisk(path: string): Promise<void> {
+  await using handle = await open(path);
+  await handle.sync();
+}
+
+/** Creates a folder and its parents so that they outlast a power cut. */
+export async function makeFolder(folder: string): Promise<void> {
+  const firstMade = await mkdir(folder, { recursive: true });
+  if (!firstMade) return;
+  for (let made = folder; made.length >= firstMade.length; made = dirname(made)) {
+    await flushToDisk(dirname(made));
+  }
+}
+
+/** Writes a file whole or not at all. Its name is asked for last, so it may depend on the bytes. */
+export async function writeDurably(
+  folder: string,
+  source: ByteSource,
+  name: () => string,
+): Promise<void> {
+  await makeFolder(folder);
+  const partial = join(folder, `${randomUUID()}.partial`);
+  try {
+    await writeFile(partial, source, { flush: true });
+    await rename(partial, join(folder, name()));
+    await flushToDisk(folder);
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw error;
+  }
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import type { College } from '../../college';
+import { locking, upsert, type Db, type Tables } from '../../database';
+import { batchesOf, differs } from '../../rows';
+import { courseIdOf } from './ids';
+import type { CourseChange, PreparedCourse } from './prepared-course';
+import { planSyllabus, storeSyllabus } from './store-syllabus';
+
+async function heldCourses(tx: Db, ids: string[]): Promise<Map<string, Tables['courses']>> {
+  const held = new Map<string, Tables['courses']>();
+  for (const batch of batchesOf(ids)) {
+    const rows = await tx.selectFrom('courses').selectAll().where('id', 'in', batch).execute();
+    for (const row of rows) held.set(row.id, row);
+  }
+  return held;
+}
+
+/**
+ * Stores all of the courses or none. What a course no longer holds is hidden, never deleted, so
+ * students' records stay.
+ */
+export async function storeCourses(
+  college: College,
+  courses: PreparedCourse[],
+): Promise<CourseChange[]> {
+  // Hashing comes first, so that students' writes wait only for the storing.
+  const plans = courses.map(({ key, title, level, area, description, disciplines }) => {
+    const id = courseIdOf(key);
+    const row = { id, key, title, level, area, description };
+    return { row, syllabus: disciplines && planSyllabus(id, disciplines) };
+  });
+  const rows = plans.map(({ row }) => row);
+
+  return college.store.write(async (tx) => {
+    // One publish at a time.
+    await locking(tx, tx.selectFrom('college').select('id')).execute();
+    const held = await heldCourses(
+      tx,
+      rows.map(({ id }) => id),
+    );
+    await upsert(
+      tx,
+      'courses',
+      rows.filter((row) => differs(row, held.get(row.id))),
+    );
+
+    const changes: CourseChange[] = [];
+    for (const { row, syllabus } of plans) {
+      const stored = syllabus && (await storeSyllabus(tx, syllabus, college.now()));
+      const changed = stored?.changed || differs(row, held.get(row.id));
+      changes.push({
+        id: row.id,
+        key: row.key,
+        title: row.title,
+        outcome: !held.has(row.id) ? 'added' : changed ? 'updated' : 'unchanged',
+        classes: stored?.classes ?? { added: 0, updated: 0, unchanged: 0, hidden: 0 },
+      });
+    }
+    if (changes.some(({ outcome }) => outcome !== 'unchanged')) {
+      await tx.updateTable('college').set({ contentVersion: randomUUID() }).execute();
+    }
+    return changes;
+  });
+}

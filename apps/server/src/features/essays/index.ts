@@ -1,0 +1,3 @@
+export { presentEssay } from './essays';
+export { photoFolder } from './photos';
+export { essayHandlers } from './routes';

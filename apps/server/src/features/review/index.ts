@@ -1,0 +1,2 @@
+export { presentReviewItem } from './items';
+export { reviewHandlers } from './routes';

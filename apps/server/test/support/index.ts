@@ -1,0 +1,9 @@
+export { createClient, type Answer, type Client } from './client';
+export type { CatalogueSpec, ClassSpec, CourseSpec, DisciplineSpec } from './courses';
+export { createDatabase, hasMysql, startMysql } from './mysql';
+export {
+  startTestServer,
+  type TestServer,
+  type TestServerOptions,
+  type TestStudent,
+} from './test-server';
