@@ -55,6 +55,13 @@ export interface Tables {
     hidden: Flag;
   };
   exercises: { id: string; classId: string; order: number; prompt: string; hidden: Flag };
+  /** What each published source file became, so that none is converted twice. */
+  videoSources: {
+    sourceSha256: string;
+    videoSha256: string;
+    sizeBytes: number;
+    durationSec: number;
+  };
   students: {
     id: string;
     email: string;
@@ -133,6 +140,7 @@ export const primaryKeys = {
   classTexts: ['classId'],
   questions: ['id'],
   exercises: ['id'],
+  videoSources: ['sourceSha256'],
   rateLimits: ['keyHash'],
   progress: ['studentId', 'classId'],
   answers: ['studentId', 'id'],

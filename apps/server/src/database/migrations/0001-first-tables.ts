@@ -95,6 +95,10 @@ const tables: Record<string, Table> = {
     parents: { classId: 'classes' },
     indexes: [['classId']],
   },
+  videoSources: {
+    columns: { sourceSha256: HASH, videoSha256: HASH, sizeBytes: BIG, durationSec: INT },
+    key: ['sourceSha256'],
+  },
   students: {
     columns: {
       id: ID,

@@ -41,7 +41,7 @@ export interface PreparedCourse {
   level: Level;
   area: string;
   description: string;
-  /** Left out for a catalogue-only course, which never touches classes published earlier. */
+  /** Left out for a catalogue-only course, which never replaces a course that has classes. */
   disciplines?: PreparedDiscipline[];
 }
 
@@ -49,6 +49,7 @@ export interface CourseChange {
   id: string;
   key: string;
   title: string;
-  outcome: 'added' | 'updated' | 'unchanged';
+  /** `skipped`: a catalogue-only course with the key of one that has classes. */
+  outcome: 'added' | 'updated' | 'unchanged' | 'skipped';
   classes: { added: number; updated: number; unchanged: number; hidden: number };
 }

@@ -15,6 +15,16 @@ async function heldCourses(tx: Db, ids: string[]): Promise<Map<string, Tables['c
   return held;
 }
 
+async function taughtCourseIds(tx: Db): Promise<Set<string>> {
+  const rows = await tx
+    .selectFrom('classes')
+    .select('courseId')
+    .distinct()
+    .where('hidden', '=', 0)
+    .execute();
+  return new Set(rows.map(({ courseId }) => courseId));
+}
+
 /**
  * Stores all of the courses or none. What a course no longer holds is hidden, never deleted, so
  * students' records stay.
@@ -38,25 +48,27 @@ export async function storeCourses(
       tx,
       rows.map(({ id }) => id),
     );
+    const taught = await taughtCourseIds(tx);
+
+    const changes: CourseChange[] = [];
+    const changedRows = plans.filter(
+      ({ row, syllabus }) => (syllabus || !taught.has(row.id)) && differs(row, held.get(row.id)),
+    );
     await upsert(
       tx,
       'courses',
-      rows.filter((row) => differs(row, held.get(row.id))),
+      changedRows.map(({ row }) => row),
     );
-
-    const changes: CourseChange[] = [];
     for (const { row, syllabus } of plans) {
       const stored = syllabus && (await storeSyllabus(tx, syllabus, college.now()));
-      const changed = stored?.changed || differs(row, held.get(row.id));
-      changes.push({
-        id: row.id,
-        key: row.key,
-        title: row.title,
-        outcome: !held.has(row.id) ? 'added' : changed ? 'updated' : 'unchanged',
-        classes: stored?.classes ?? { added: 0, updated: 0, unchanged: 0, hidden: 0 },
-      });
+      let outcome: CourseChange['outcome'] = 'unchanged';
+      if (!held.has(row.id)) outcome = 'added';
+      else if (!syllabus && taught.has(row.id)) outcome = 'skipped';
+      else if (stored?.changed || differs(row, held.get(row.id))) outcome = 'updated';
+      const classes = stored?.classes ?? { added: 0, updated: 0, unchanged: 0, hidden: 0 };
+      changes.push({ id: row.id, key: row.key, title: row.title, outcome, classes });
     }
-    if (changes.some(({ outcome }) => outcome !== 'unchanged')) {
+    if (changes.some(({ outcome }) => outcome === 'added' || outcome === 'updated')) {
       await tx.updateTable('college').set({ contentVersion: randomUUID() }).execute();
     }
     return changes;
