@@ -1,0 +1,78 @@
+import { type ClassContent, percentOf } from '@lectern/domain';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useState } from 'react';
+import { useEngine } from '@/shell';
+import { Banner, Button, Card, IconTile, ListRow, plural, ProgressBar, Screen, Text } from '@/ui';
+import { previewOf } from './text-blocks';
+import { NOT_SAVED, useSave } from './use-save';
+
+interface QuizResultsProps {
+  content: ClassContent;
+  /** Whether each question was answered right, in order. */
+  grades: boolean[];
+  onRepeat: () => void;
+  onLeave: () => void;
+}
+
+export const QuizResults = observer(function QuizResults(props: QuizResultsProps): ReactElement {
+  const { content, grades, onRepeat, onLeave } = props;
+  const { answers, device, review } = useEngine();
+  const { failed, save } = useSave();
+  const [added, setAdded] = useState<number | null>(null);
+  const missedIds = content.questions.filter((_, index) => !grades[index]).map(({ id }) => id);
+  const right = grades.length - missedIds.length;
+  const addMissed = async (): Promise<void> =>
+    setAdded(await review.addQuestions(content, missedIds));
+
+  const footer = (
+    <>
+      {failed && <Banner tint="danger" message={NOT_SAVED} />}
+      {!failed && added !== null && <Banner tint="brand" message={describeAdded(added)} />}
+      {missedIds.length > 0 && (
+        <Button
+          label="Add missed questions to review list"
+          variant={added === null ? 'primary' : 'soft'}
+          onPress={() => save(addMissed)}
+        />
+      )}
+      <Button
+        label="Done"
+        variant={missedIds.length > 0 && added === null ? 'quiet' : 'primary'}
+        onPress={onLeave}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Results" overline={content.title} onBack={onLeave} footer={footer}>
+      <Card>
+        <Text variant="title">{`${right} of ${grades.length} correct`}</Text>
+        <ProgressBar percent={percentOf(right, grades.length)} />
+        {device.offline && answers.unsyncedCount > 0 && (
+          <Text variant="caption" tone="muted">
+            Your answers are saved on this phone, and will sync when you are back online.
+          </Text>
+        )}
+      </Card>
+      {content.questions.map(({ id, stem }, index) => (
+        <ListRow
+          key={id}
+          title={previewOf(stem).title}
+          titleLines={2}
+          leading={<IconTile text={index + 1} tint={grades[index] ? 'brand' : 'danger'} />}
+          caption={review.has({ kind: 'question', refId: id }) ? 'On your review list' : undefined}
+          status={grades[index] ? CORRECT : MISSED}
+        />
+      ))}
+      <Button label="Take the quiz again" variant="quiet" icon="refresh" onPress={onRepeat} />
+    </Screen>
+  );
+});
+
+const CORRECT = { text: 'Correct', tone: 'brand' } as const;
+const MISSED = { text: 'Missed', tone: 'danger' } as const;
+
+function describeAdded(count: number): string {
+  if (count === 0) return 'Already on your review list.';
+  return `${plural(count, 'question')} added to your review list.`;
+}

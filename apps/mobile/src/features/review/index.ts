@@ -1,0 +1,1 @@
+export { AddToReviewButton } from './add-to-review-button';

@@ -1,0 +1,46 @@
+import type { ReviewRef } from '@lectern/offline/review';
+import { NOT_SAVED } from '@/features/quiz';
+import { useEngine } from '@/shell';
+import { formatClock, showToast } from '@/ui';
+import { describeDue } from './wording';
+
+interface ReviewActions {
+  addClass: (classId: string, positionSec: number) => void;
+  markReviewed: (ref: ReviewRef) => void;
+  remove: (ref: ReviewRef) => void;
+}
+
+/** Changes to the list that report their outcome in a toast, once they are stored. */
+export function useReviewActions(): ReviewActions {
+  const { review, report } = useEngine();
+  const attempt = (change: Promise<void>): void => {
+    change.catch((error: unknown) => {
+      report(error);
+      showToast(NOT_SAVED, { error: true });
+    });
+  };
+
+  const addClass = async (classId: string, positionSec: number): Promise<void> => {
+    const added = await review.addClass(classId, positionSec);
+    const moment = positionSec >= 1 ? `, from ${formatClock(positionSec)}` : '';
+    showToast(added ? `Added to your review list${moment}` : 'Already on your review list');
+  };
+
+  const markReviewed = async (ref: ReviewRef): Promise<void> => {
+    await review.markReviewed(ref);
+    const entry = review.entryOf(ref);
+    if (entry) showToast(`Reviewed. ${describeDue(entry.dueDay, review.today)}.`);
+  };
+
+  const remove = async (ref: ReviewRef): Promise<void> => {
+    await review.remove(ref);
+    const undo = { label: 'Undo', onPress: () => attempt(review.restore(ref)) };
+    showToast('Removed from your review list', { action: undo });
+  };
+
+  return {
+    addClass: (classId, positionSec) => attempt(addClass(classId, positionSec)),
+    markReviewed: (ref) => attempt(markReviewed(ref)),
+    remove: (ref) => attempt(remove(ref)),
+  };
+}
