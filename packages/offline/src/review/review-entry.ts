@@ -1,4 +1,4 @@
-import type { ClassOutline, ObjectiveQuestion, ReviewItem } from '@lectern/domain';
+import type { ClassOutline, Discipline, ObjectiveQuestion, ReviewItem } from '@lectern/domain';
 import type { LocalDay } from '@lectern/domain/schedule';
 
 /** What an item points to, as far as this phone knows. */
@@ -15,6 +15,7 @@ export interface ReviewEntry {
   key: string;
   item: ReviewItem;
   subject: ReviewSubject;
+  discipline?: Discipline;
   dueDay: LocalDay;
   /** Never true of a withdrawn item, since it cannot be reviewed. */
   due: boolean;

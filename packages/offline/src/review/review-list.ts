@@ -79,6 +79,12 @@ export class ReviewList implements Feature {
     return this.listed(ref) !== undefined;
   }
 
+  /** A question opens once its text is here; a class needs a connection or a download. */
+  canOpen({ subject }: ReviewEntry): boolean {
+    if (subject.kind !== 'class') return subject.kind === 'question';
+    return !this.core.device.offline;
+  }
+
   load(): Promise<void> {
     return this.shelf.load();
   }
@@ -174,10 +180,12 @@ export class ReviewList implements Feature {
   }
 
   private entryFor(item: ReviewItem): ReviewEntry {
+    const subject = this.subjectOf(item);
     return {
       key: reviewKey(item),
       item,
-      subject: this.subjectOf(item),
+      subject,
+      discipline: subject.outline && this.core.course.disciplineById(subject.outline.disciplineId),
       dueDay: this.calendar.dueDayOf(item),
       due: this.isDue(item),
     };

@@ -1,5 +1,5 @@
 export { QuestionStep } from './question-step';
 export { QuizScreen } from './quiz-screen';
-export { StepScreen } from './step-screen';
+export { StepScreen, type StepFrame } from './step-screen';
 export { previewOf, type Preview } from './text-blocks';
 export { NOT_SAVED, useSave } from './use-save';

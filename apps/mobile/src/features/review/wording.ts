@@ -48,3 +48,34 @@ export function previewOfEntry({ item, subject }: ReviewEntry): Preview {
   if (item.kind === 'class') return { title: className ?? 'A class', code: '' };
   return { title: className ? `A question from ${className}` : 'A question', code: '' };
 }
+
+export interface Obstacle {
+  /** For a row. */
+  short: string;
+  title: string;
+  message: string;
+}
+
+/** Why an entry cannot be opened, and what to do about it. */
+export function describeObstacle({ item, subject }: ReviewEntry): Obstacle {
+  if (subject.kind === 'withdrawn') {
+    return {
+      short: 'Withdrawn',
+      title: `This ${item.kind} was withdrawn`,
+      message: 'It is no longer part of your course. You can remove it from your list.',
+    };
+  }
+  if (subject.kind === 'not-fetched') {
+    return {
+      short: 'Not on this phone yet',
+      title: `This ${item.kind} isn't on this phone yet`,
+      message:
+        'It was added on another device, and arrives with the next sync. It stays on your list.',
+    };
+  }
+  return {
+    short: "Can't play offline",
+    title: "This class can't play offline",
+    message: 'Connect to watch it, or to download it for next time. Its due date stays as it is.',
+  };
+}

@@ -1,0 +1,77 @@
+import type { ReviewEntry, RoundResult } from '@lectern/offline/review';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { NOT_SAVED, type StepFrame, StepScreen, useSave } from '@/features/quiz';
+import { useEngine } from '@/shell';
+import { Banner, Button, Card, Text } from '@/ui';
+import { EntryTile } from './entry-tile';
+import { openEntry } from './navigation';
+import { NoteLine } from './note-line';
+import { describeObstacle, describeStart, previewOfEntry } from './wording';
+
+interface ClassStepProps {
+  entry: ReviewEntry;
+  frame: StepFrame;
+  onFinish: (outcome: RoundResult['outcome']) => void;
+}
+
+/** A class to watch again. It also stands in for a question whose text has not arrived. */
+export const ClassStep = observer(function ClassStep(props: ClassStepProps): ReactElement {
+  const { entry, frame, onFinish } = props;
+  const { item } = entry;
+  const { review } = useEngine();
+  const { failed, save } = useSave();
+  const [opened, setOpened] = useState(false);
+  const opens = review.canOpen(entry);
+  const obstacle = describeObstacle(entry);
+
+  const open = (): void => {
+    setOpened(true);
+    openEntry(entry);
+  };
+  const markReviewed = async (): Promise<void> => {
+    await review.markReviewed(item);
+    onFinish('recalled');
+  };
+
+  const footer = (
+    <>
+      {failed && <Banner tint="danger" message={NOT_SAVED} />}
+      {(opens || opened) && (
+        <Button
+          label="Mark reviewed"
+          variant={opened ? 'primary' : 'soft'}
+          onPress={() => save(markReviewed)}
+        />
+      )}
+      <Button
+        label="Skip for now"
+        variant={opens || opened ? 'quiet' : 'primary'}
+        onPress={() => onFinish('skipped')}
+      />
+    </>
+  );
+
+  return (
+    <StepScreen frame={frame} footer={footer}>
+      <Card>
+        <EntryTile entry={entry} />
+        <View>
+          <Text variant="title">{previewOfEntry(entry).title}</Text>
+          {item.kind === 'class' && <Text tone="muted">{describeStart(item.positionSec)}</Text>}
+        </View>
+        {item.note !== '' && <NoteLine>{item.note}</NoteLine>}
+        {opens && (
+          <Button
+            label="Open class"
+            icon="play"
+            variant={opened ? 'soft' : 'primary'}
+            onPress={open}
+          />
+        )}
+      </Card>
+      {!opens && <Banner tint="due" title={obstacle.title} message={obstacle.message} />}
+    </StepScreen>
+  );
+});

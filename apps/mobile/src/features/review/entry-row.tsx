@@ -1,0 +1,92 @@
+import { localDayOf } from '@lectern/domain/schedule';
+import { type ReviewEntry, reviewFilters } from '@lectern/offline/review';
+import type { Marks } from '@lectern/offline/search';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Marked } from '@/features/search';
+import { useEngine } from '@/shell';
+import { fonts, IconButton, ListRow, scalable, space, Text, useTextScale } from '@/ui';
+import { EntryTile } from './entry-tile';
+import { openEntry } from './navigation';
+import { NoteLine } from './note-line';
+import {
+  describeDay,
+  describeDue,
+  describeMisses,
+  describeObstacle,
+  describeStart,
+  previewOfEntry,
+} from './wording';
+
+/** More than a row shows. The rest would only be laid out to be cut off. */
+const CODE_CHARACTERS = 80;
+
+interface EntryRowProps {
+  entry: ReviewEntry;
+  marks: Marks;
+  onOptions: (entry: ReviewEntry) => void;
+}
+
+export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactElement {
+  const { entry, marks, onOptions } = props;
+  const { item, subject } = entry;
+  const { answers, review } = useEngine();
+  const largeText = useTextScale() > 1.4;
+  const { title, code } = previewOfEntry(entry);
+  const opens = review.canOpen(entry);
+
+  function describeHistory(): string | undefined {
+    if (!opens) return describeObstacle(entry).short;
+    const last = item.reviews.at(-1);
+    if (last?.recalled && reviewFilters.reviewed(entry)) {
+      return `Reviewed ${describeDay(localDayOf(last.at), review.today)}`;
+    }
+    if (item.kind === 'class') return describeStart(item.positionSec);
+    return describeMisses(answers.missesOf(item.refId));
+  }
+
+  const dueText = describeDue(entry.dueDay, review.today);
+  return (
+    <ListRow
+      testID="review-item"
+      title={<Marked text={title} marks={marks} />}
+      titleLines={3}
+      caption={describeHistory()}
+      status={
+        subject.kind === 'withdrawn' ? null : { text: dueText, tone: entry.due ? 'due' : 'muted' }
+      }
+      leading={!largeText && <EntryTile entry={entry} />}
+      trailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={`Options for ${title}`}
+          size={20}
+          tone="muted"
+          onPress={() => onOptions(entry)}
+        />
+      }
+      onPress={() => (opens ? openEntry(entry) : onOptions(entry))}
+    >
+      {Boolean(code || item.note) && (
+        <View style={styles.details}>
+          {code !== '' && (
+            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.code}>
+              <Marked text={code.slice(0, CODE_CHARACTERS)} marks={marks} />
+            </Text>
+          )}
+          {item.note !== '' && (
+            <NoteLine lines={2}>
+              <Marked text={item.note} marks={marks} />
+            </NoteLine>
+          )}
+        </View>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  details: { gap: space.xs },
+  code: { fontFamily: fonts.mono, fontSize: scalable(13) },
+});

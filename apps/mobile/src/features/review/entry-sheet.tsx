@@ -1,0 +1,113 @@
+import { limits, textSchema } from '@lectern/domain';
+import type { ReviewEntry } from '@lectern/offline/review';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useState } from 'react';
+import { NOT_SAVED, useSave } from '@/features/quiz';
+import { useEngine } from '@/shell';
+import { Banner, Button, Sheet, SheetAction, TextField } from '@/ui';
+import { openEntry } from './navigation';
+import { useReviewActions } from './use-review-actions';
+import { describeObstacle, describeStart, previewOfEntry } from './wording';
+
+const noteSchema = textSchema(limits.noteCharacters);
+
+interface EntrySheetProps {
+  entry: ReviewEntry;
+  onClose: () => void;
+}
+
+/** What can be done with one item. Writing its note takes over the same sheet. */
+export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
+  const { review } = useEngine();
+  const { failed, save } = useSave();
+  const [draft, setDraft] = useState<string | null>(null);
+  const problem = noteSchema.safeParse(draft ?? '').error?.issues[0]?.message;
+
+  // Closing saves too: a slip of the thumb must not cost the note.
+  const saveAndClose = (): void => {
+    if (problem) return;
+    save(async () => {
+      if (draft !== null && draft.trim() !== entry.item.note)
+        await review.setNote(entry.item, draft);
+      onClose();
+    });
+  };
+
+  const noteButtons = (
+    <>
+      <Button label="Save note" disabled={Boolean(problem)} onPress={saveAndClose} />
+      <Button label="Discard changes" variant="quiet" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title={previewOfEntry(entry).title}
+      onClose={saveAndClose}
+      footer={draft !== null && noteButtons}
+    >
+      {draft === null ? (
+        <EntryActions entry={entry} onClose={onClose} onNote={() => setDraft(entry.item.note)} />
+      ) : (
+        <TextField
+          autoFocus
+          multiline
+          label="Note"
+          hint={`What to remember, in up to ${limits.noteCharacters} characters.`}
+          error={problem ?? (failed ? NOT_SAVED : null)}
+          value={draft}
+          onChangeText={setDraft}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const EntryActions = observer(function EntryActions(
+  props: EntrySheetProps & { onNote: () => void },
+): ReactElement {
+  const { entry, onClose, onNote } = props;
+  const { item, subject } = entry;
+  const { markReviewed, remove } = useReviewActions();
+  const opens = useEngine().review.canOpen(entry);
+  const obstacle = describeObstacle(entry);
+  const isClass = item.kind === 'class';
+  const closeAnd = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+  return (
+    <>
+      {opens ? (
+        <SheetAction
+          icon={isClass ? 'play' : 'help'}
+          label={isClass ? 'Open class' : 'Answer question'}
+          caption={isClass ? describeStart(item.positionSec) : subject.outline?.title}
+          onPress={closeAnd(() => openEntry(entry))}
+        />
+      ) : (
+        <Banner tint="due" title={obstacle.title} message={obstacle.message} />
+      )}
+      {subject.kind !== 'withdrawn' && (
+        <SheetAction
+          icon="checkmark"
+          label="Mark reviewed"
+          onPress={closeAnd(() => markReviewed(item))}
+        />
+      )}
+      <SheetAction
+        icon="create-outline"
+        label={item.note ? 'Edit note' : 'Add a note'}
+        caption={item.note}
+        onPress={onNote}
+      />
+      <SheetAction
+        danger
+        icon="trash-outline"
+        label="Remove"
+        onPress={closeAnd(() => remove(item))}
+      />
+    </>
+  );
+});
