@@ -3,8 +3,8 @@ import { generateSW } from 'workbox-build';
 
 const OUTPUT = 'dist/web';
 
-/** The API and the pages that the server writes itself, which the app must not stand in for. */
-const SERVER_PATHS = /^\/(api|health|media|reset-password)([/?]|$)/;
+/** The API, with the videos and the password reset page, is always left to the network. */
+const SERVER_PATHS = /^\/api([/?]|$)/;
 
 execFileSync('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], { stdio: 'inherit' });
 

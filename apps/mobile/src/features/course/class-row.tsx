@@ -30,7 +30,14 @@ export const ClassRow = observer(function ClassRow(props: ClassRowProps): ReactE
     formatMinutes(durationSec),
     exercises > 0 && plural(exercises, 'exercise'),
   ].filter(Boolean);
-  const spoken = [title, watched && 'watched', begun && `${percent}% played`, ...facts];
+  // Voice control needs the name to begin with the row's visible words.
+  const spoken = [
+    !watched && order,
+    title,
+    ...facts,
+    watched && 'watched',
+    begun && `${percent}% played`,
+  ];
 
   return (
     <ListRow
