@@ -22,7 +22,6 @@ export class Engine extends Core {
     this.playback,
     this.downloads,
     this.catalogue,
-    this.answers,
     this.review,
     this.essays,
     this.reminders,
