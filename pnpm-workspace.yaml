@@ -18,6 +18,7 @@ catalog:
   '@expo/metro-runtime': 58.0.19
   '@expo/vector-icons': 15.1.1
   '@fontsource/stix-two-math': 5.3.0
+  '@noble/hashes': 2.5.1
   '@node-rs/argon2': 2.2.2
   '@react-native-community/datetimepicker': 9.2.1
   '@react-native/jest-preset': 0.88.1
