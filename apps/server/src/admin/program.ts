@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 import { registerUnenrol } from '../features/enrolment';
+import { registerPublish } from '../features/publishing';
+import { registerEnrol } from '../features/roster';
 import type { AdminContext } from './context';
 
 export async function runAdmin(args: string[], admin: AdminContext): Promise<void> {
@@ -8,6 +10,8 @@ export async function runAdmin(args: string[], admin: AdminContext): Promise<voi
     .exitOverride()
     .configureOutput({ writeOut: (text) => admin.print(text.trimEnd()) });
 
+  registerPublish(program, admin);
+  registerEnrol(program, admin);
   registerUnenrol(program, admin);
 
   await program.parseAsync(args, { from: 'user' });

@@ -1,0 +1,67 @@
+import type { Cue } from '@lectern/domain';
+import { decodeHTMLStrict } from 'entities/decode';
+import { parseText, parseVTTTimestamp } from 'media-captions';
+import { FileProblem } from '../../input/findings';
+import { readText } from '../../input/read-file';
+import { quote } from '../../input/text';
+import { publishLimits } from './limits';
+
+// Also matches a timing line with a mistyped arrow, so that it is refused and not skipped.
+const TIMING = /^\d+:\S+\s*-->|^\d+:\d\d:[\d.,]+\s*[-–—=]*>\s*\d/;
+const SBV_TIMING = /^\d+:\d\d:\d\d\.\d+,\d+:\d\d:\d\d\.\d+$/m;
+// Only the formats' own tags: "List<String>" and "a < b" are speech.
+const MARKUP =
+  /<\/?(?:[biu]|ruby|rt)(?:\.[^<>\s]*)?>|<\/?(?:c|v|lang|font)(?:[.\s][^<>]*)?>|<\d[\d:.]+>|\{\\[^{}]*\}/gi;
+
+function toPlainText(text: string): string {
+  return decodeHTMLStrict(text.replace(/<br\s*\/?>/gi, '\n').replace(MARKUP, ''))
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** The parser skips a cue with bad times in silence, so they are checked first. */
+function checkTiming(timing: string, line: number): void {
+  const [startSec = null, endSec = null] = timing
+    .split('-->')
+    .map((side) => parseVTTTimestamp(side.trim().replace(/\s.*/, '').replace(',', '.')));
+  if (startSec === null || endSec === null) {
+    throw new FileProblem(`${quote(timing)} is not like "00:01:02.500 --> 00:01:04.000".`, line);
+  }
+  if (endSec < startSec) throw new FileProblem('This caption ends before it starts.', line);
+}
+
+/** Reads WebVTT or SRT, told apart by content, into plain-text cues sorted by start. */
+export async function readCaptions(file: string): Promise<Cue[]> {
+  const text = await readText(file, publishLimits.captionsBytes);
+  const type = text.trimStart().startsWith('WEBVTT') ? 'vtt' : 'srt';
+  const lines = text.split('\n').map((line) => line.trim());
+  if (!lines.some((line) => TIMING.test(line))) {
+    if (type === 'vtt') throw new FileProblem('It holds no captions.');
+    const looksLike = SBV_TIMING.test(text) ? " It looks like YouTube's SBV format." : '';
+    throw new FileProblem(`It is neither WebVTT nor SRT.${looksLike} Export it as one of those.`);
+  }
+
+  const regular = lines.map((line, index) => {
+    // Without a blank line before it, the parser would take a cue for the last one's speech.
+    if (/^\d+$/.test(line) && TIMING.test(lines[index + 1] ?? '')) return '';
+    if (!TIMING.test(line)) return line;
+    checkTiming(line, index + 1);
+    return `\n${line.replace(/^([^-]+)-->\s*(\S+).*/, '$1 --> $2').replaceAll(',', '.')}`;
+  });
+  const { cues } = await parseText(regular.join('\n'), { type });
+
+  return cues
+    .map((cue) => ({
+      startSec: roundToMillisecond(cue.startTime),
+      endSec: roundToMillisecond(cue.endTime),
+      text: toPlainText(cue.text),
+    }))
+    .filter((cue) => cue.text !== '')
+    .sort((a, b) => a.startSec - b.startSec);
+}
+
+function roundToMillisecond(seconds: number): number {
+  return Number(seconds.toFixed(3));
+}

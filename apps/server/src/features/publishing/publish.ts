@@ -1,0 +1,137 @@
+import { stat } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import type { AdminContext } from '../../admin/context';
+import type { College } from '../../college';
+import { FileProblem, Findings } from '../../input/findings';
+import { explainFileError } from '../../input/read-file';
+import { count, quote } from '../../input/text';
+import { type PreparedCourse, storeCourses } from '../content';
+import { Catalogue } from './catalogue-file';
+import { progressPrinter } from './progress';
+import { type DraftCourse, readCourse } from './read-course';
+import { describeCatalogue, describeCourse } from './report';
+import type { PreparedVideo } from './video/known-videos';
+import { examineVideo, prepareVideo, type VideoJob } from './video/prepare-video';
+
+const REFUSAL = 'Nothing was published:';
+
+interface Run {
+  findings: Findings;
+  print(line: string): void;
+  progress(describe: () => string): void;
+}
+
+/** The file to read for an argument: a folder stands for its course.yaml. */
+async function fileOf(path: string): Promise<string> {
+  const stats = await stat(path).catch((error: unknown) => {
+    throw new FileProblem(explainFileError(error));
+  });
+  if (stats.isDirectory()) return join(path, 'course.yaml');
+  if (/\.(jsonl|ya?ml)$/i.test(path)) return path;
+  throw new FileProblem('Give a folder with a course.yaml in it, or a .jsonl catalogue.');
+}
+
+async function readAll(
+  paths: string[],
+  { findings, progress }: Run,
+): Promise<{ drafts: Map<string, DraftCourse>; catalogue: Catalogue }> {
+  const drafts = new Map<string, DraftCourse>();
+  const catalogue = new Catalogue();
+  const seen = new Set<string>();
+  const onClass = (title: string): void => progress(() => `Reading ${quote(title)}`);
+
+  for (const path of paths) {
+    const file = await findings.attempt({ file: path }, () => fileOf(path));
+    if (file === undefined || seen.has(resolve(file))) continue;
+    seen.add(resolve(file));
+    if (/\.jsonl$/i.test(file)) {
+      await findings.attempt({ file }, () => catalogue.read(file, findings));
+      continue;
+    }
+    const draft = await findings.attempt({ file }, () => readCourse(file, findings, onClass));
+    if (!draft) continue;
+    const other = drafts.get(draft.key)?.keyPlace.file;
+    if (other) findings.problem(draft.keyPlace, `${other} also has the key ${quote(draft.key)}.`);
+    else drafts.set(draft.key, draft);
+  }
+  return { drafts, catalogue };
+}
+
+/** Checks every video before the long work on any of them starts. */
+async function prepareVideos(
+  college: College,
+  drafts: DraftCourse[],
+  { findings, print, progress }: Run,
+): Promise<Map<string, PreparedVideo>> {
+  const classes = drafts.flatMap((draft) => draft.disciplines.flatMap(({ classes }) => classes));
+  const names = new Map(classes.map(({ source }) => [source.path, source.name]));
+  const jobs = new Map<string, VideoJob>();
+  for (const [path, file] of names) {
+    progress(() => `Checking ${file}`);
+    const job = await findings.attempt({ file }, () => examineVideo(college, path));
+    if (job) jobs.set(file, job);
+  }
+  findings.stopIfAny(REFUSAL);
+
+  const videos = new Map<string, PreparedVideo>();
+  for (const [index, [file, job]] of [...jobs].entries()) {
+    if (job.kind === 'convert') {
+      print(
+        `${job.plan.picture.copy ? 'Repacking' : 'Converting'} ${file}, because ${job.reason}.`,
+      );
+    }
+    const onProgress = (share: number): void =>
+      progress(
+        () =>
+          `Video ${index + 1} of ${jobs.size}, ${file}: ${Math.floor(Math.min(share, 1) * 100)}%`,
+      );
+    const video = await findings.attempt({ file }, () => prepareVideo(college, job, onProgress));
+    if (video) videos.set(job.path, video);
+  }
+  findings.stopIfAny(REFUSAL);
+
+  const unchanged = [...jobs.values()].filter(({ kind }) => kind === 'stored').length;
+  if (unchanged > 0) print(`Skipped ${count(unchanged, 'unchanged video')}.`);
+  return videos;
+}
+
+function withVideos(draft: DraftCourse, videos: Map<string, PreparedVideo>): PreparedCourse {
+  const { key, title, level, area, description } = draft;
+  const disciplines = draft.disciplines.map((discipline) => ({
+    ...discipline,
+    classes: discipline.classes.map(({ source, ...rest }) => {
+      const stored = videos.get(source.path);
+      if (!stored) throw new Error(`${source.name} was not prepared.`);
+      const { durationSec, ...video } = stored;
+      return { ...rest, durationSec, video };
+    }),
+  }));
+  return { key, title, level, area, description, disciplines };
+}
+
+/** Publishes course folders and catalogues. Students see all of them change at once, or none. */
+export async function publish(admin: AdminContext, paths: string[]): Promise<void> {
+  const print = (line: string): void => admin.print(line);
+  const run: Run = { findings: new Findings(), print, progress: progressPrinter(print) };
+  const { drafts, catalogue } = await readAll(paths, run);
+  const college = await admin.open();
+  const videos = await prepareVideos(college, [...drafts.values()], run);
+
+  const courses = [...drafts.values()].map((draft) => withVideos(draft, videos));
+  const rows = [...catalogue.rows.values()].filter(({ key }) => !drafts.has(key));
+  const changes = await storeCourses(college, [...courses, ...rows]);
+
+  run.findings.warnings.forEach(print);
+  changes
+    .filter(({ key }) => drafts.has(key))
+    .map(describeCourse)
+    .forEach(print);
+  if (catalogue.rows.size > 0) {
+    print(
+      describeCatalogue(
+        catalogue,
+        changes.filter(({ key }) => !drafts.has(key)),
+      ),
+    );
+  }
+}
