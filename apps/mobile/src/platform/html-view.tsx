@@ -10,9 +10,6 @@ export interface HtmlViewProps {
   onLinkFailed: () => void;
 }
 
-/** Addresses of the app's typeface by weight. A phone's web view cannot reach the app's assets. */
-export const pageFonts: Record<number, string> = {};
-
 const OUTSIDE_LINK = /^(https?|mailto):/i;
 // Any address outside this list would go straight to the system, past the handler below.
 const EVERY_ORIGIN = ['*'];

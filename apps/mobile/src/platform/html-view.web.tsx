@@ -1,12 +1,4 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import type * as Native from './html-view';
-
-/** In the web build an asset is its address. */
-export const pageFonts: typeof Native.pageFonts = {
-  400: String(Inter_400Regular),
-  600: String(Inter_600SemiBold),
-};
 
 // Never add allow-scripts. The shared origin lets the service worker serve the fonts offline.
 const SANDBOX = 'allow-same-origin allow-popups allow-popups-to-escape-sandbox';

@@ -9,8 +9,8 @@ export const mathStyles = `
 .formula.long { overflow: auto hidden; vertical-align: middle; padding: 0.2em 0.1em; }
 .formula.display { display: block; overflow: auto hidden; margin: 0.6em 0; padding: 0.2em 0; }
 math {
-  font-family: 'STIX Two Math', 'Cambria Math', 'Noto Sans Math', math;
-  font-size: 1.08em;
+  font-family: 'STIX Two Math', math;
+  font-size: 1.125em;
   overflow-wrap: normal;
 }
 .display > math { width: max-content; margin: 0 auto; }
@@ -18,6 +18,7 @@ math {
 .tml-right, mtd[columnalign=right] { text-align: right; text-align: -webkit-right; }
 .tml-jot > mtr > mtd { padding-block: 0.7ex; }
 .tml-tag { padding-left: 1.5em; }
+.tml-prime { font-feature-settings: 'ssty'; }
 .tml-vec { transform: scale(0.75); }
 .tml-sml-pad, .tml-med-pad, .tml-lrg-pad { padding-left: 0.1em; }
 [mathvariant=bold], [mathvariant=bold-italic] { font-weight: bold; }

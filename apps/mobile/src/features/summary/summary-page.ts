@@ -1,3 +1,4 @@
+import type { PageFonts } from '@/platform/html-view-fonts';
 import type { Theme } from '@/ui';
 import { mathStyles } from './math-styles';
 
@@ -5,22 +6,38 @@ export interface PageLook {
   theme: Theme;
   /** 1 as a rule, 2 at 200%. */
   textScale: number;
-  /** Addresses of Inter by weight. Without them the system's typeface is used. */
-  fonts: Record<number, string>;
+  fonts: PageFonts;
 }
 
 const TEXT_POINTS = 16;
 
 // The server sanitised the summary. This holds even if something slipped through.
 const POLICY =
-  "default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self'; form-action 'none'";
+  "default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self' data:; form-action 'none'";
+
+function fontFace(family: string, weight: number, address: string | undefined): string {
+  if (address === undefined) return '';
+  return `@font-face { font-family: '${family}'; font-weight: ${weight}; font-display: swap; src: url("${address}"); }`;
+}
+
+/** Shades an edge while there is more beyond it, since phones hide their scroll bars. */
+function scrollHint(ground: string, shade: string): string {
+  const edges = ['left', 'right'].flatMap((edge) => {
+    const towards = edge === 'left' ? 'right' : 'left';
+    return [
+      `linear-gradient(to ${towards}, ${ground} 50%, transparent) ${edge} / 28px 100% no-repeat local`,
+      `linear-gradient(to ${towards}, ${shade}, transparent) ${edge} / 10px 100% no-repeat scroll`,
+    ];
+  });
+  return `background: ${edges.join(', ')}, ${ground};`;
+}
 
 function styleSheet({ theme: { scheme, colors, tints }, textScale, fonts }: PageLook): string {
-  const faces = Object.entries(fonts).map(
-    ([weight, address]) =>
-      `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url("${address}"); }`,
-  );
-  return `${faces.join('\n')}
+  const shade = `${colors.outline}80`;
+  return `
+${fontFace('Inter', 400, fonts.regular)}
+${fontFace('Inter', 600, fonts.semibold)}
+${fontFace('STIX Two Math', 400, fonts.math)}
 * { box-sizing: border-box; }
 html {
   color-scheme: ${scheme};
@@ -35,7 +52,7 @@ h1, h2, h3, h4, h5, h6 { margin: 1.3em 0 0.45em; font-size: 1rem; font-weight: 6
 h1 { font-size: 1.25rem; }
 h2 { font-size: 1.1rem; }
 p, ul, ol, dl, figure, blockquote, pre, details, .scroll { margin: 0.7em 0; }
-:is(body, div, section, article, td, th, li, blockquote) > :first-child { margin-top: 0; }
+:is(body, td, th, li, blockquote) > :first-child, body > :first-child > :first-child { margin-top: 0; }
 :is(td, th, blockquote) > :last-child { margin-bottom: 0; }
 b, strong, th, dt, summary { font-weight: 600; }
 ul, ol { padding-inline-start: 1.5em; }
@@ -55,11 +72,13 @@ code, kbd { padding: 0.1em 0.3em; border-radius: 6px; }
 pre { padding: 12px; border-radius: 12px; overflow-x: auto; tab-size: 4; }
 pre code { padding: 0; font: inherit; }
 .scroll { overflow-x: auto; }
+.scroll, .formula.long, .formula.display { ${scrollHint(colors.card, shade)} }
+pre { ${scrollHint(tints.neutral.fill, shade)} }
 table { min-width: 100%; border-collapse: collapse; font-size: 0.9rem; }
 th, td { padding: 8px 10px; border-bottom: 1px solid ${colors.border}; text-align: start; vertical-align: top; }
 th { background: ${tints.neutral.fill}; }
 tr:last-child > td { border-bottom: 0; }
-td.prose { min-width: 13em; }
+td.prose { min-width: 16em; }
 td .formula { max-width: none; }
 .embed {
   display: block;

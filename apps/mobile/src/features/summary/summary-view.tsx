@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HtmlView, pageFonts } from '@/platform/html-view';
+import { HtmlView } from '@/platform/html-view';
+import { usePageFonts } from '@/platform/html-view-fonts';
 import { Card, radius, showToast, StateView, useTextScale, useTheme } from '@/ui';
 import { buildSummaryPage } from './summary-page';
 
@@ -12,9 +13,10 @@ function reportLinkFailure(): void {
 export function SummaryView({ html }: { html: string }): ReactElement {
   const theme = useTheme();
   const textScale = useTextScale();
+  const fonts = usePageFonts({ hasMath: html.includes('<math') });
   const page = useMemo(
-    () => buildSummaryPage(html, { theme, textScale, fonts: pageFonts }),
-    [html, theme, textScale],
+    () => buildSummaryPage(html, { theme, textScale, fonts }),
+    [html, theme, textScale, fonts],
   );
 
   return (
