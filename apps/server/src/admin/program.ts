@@ -1,5 +1,8 @@
 import { Command } from 'commander';
+import { registerBackup } from '../features/backup';
 import { registerUnenrol } from '../features/enrolment';
+import { registerEssayCommands } from '../features/essays';
+import { registerPrivacyCommands } from '../features/privacy';
 import { registerPublish } from '../features/publishing';
 import { registerEnrol } from '../features/roster';
 import type { AdminContext } from './context';
@@ -13,6 +16,9 @@ export async function runAdmin(args: string[], admin: AdminContext): Promise<voi
   registerPublish(program, admin);
   registerEnrol(program, admin);
   registerUnenrol(program, admin);
+  registerEssayCommands(program, admin);
+  registerPrivacyCommands(program, admin);
+  registerBackup(program, admin);
 
   await program.parseAsync(args, { from: 'user' });
 }

@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, toTime } from '@lectern/domain';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { College } from '../../college';
+import { namesIn, writeDurably } from '../../durable-files';
 
 const SMTP_WAIT_MS = 20 * SECOND;
 
+const outboxOf = (dataDir: string): string => join(dataDir, 'outbox');
+
 /** Sends by SMTP, or, with none set, writes a message file to the outbox folder. */
-export async function sendMail({ config, now }: College, mail: SendMailOptions): Promise<void> {
+export async function sendMail(
+  { config, now }: College,
+  studentId: string,
+  mail: SendMailOptions,
+): Promise<void> {
   const message = { ...mail, date: new Date(now()) };
   if (config.smtpUrl) {
     const transport = createTransport({
@@ -20,10 +27,16 @@ export async function sendMail({ config, now }: College, mail: SendMailOptions):
     return;
   }
   const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
-  const outbox = join(config.dataDir, 'outbox');
-  const name = `${toTime(now()).replaceAll(':', '')}-${randomUUID()}`;
+  const outbox = outboxOf(config.dataDir);
+  const name = `${toTime(now()).replaceAll(':', '')}_${studentId}_${randomUUID().slice(0, 8)}.eml`;
   // The links in it set passwords.
   await mkdir(outbox, { recursive: true, mode: 0o700 });
-  await writeFile(join(outbox, `.${name}`), composed.message);
-  await rename(join(outbox, `.${name}`), join(outbox, `${name}.eml`));
+  await writeDurably(outbox, [composed.message as Buffer], () => name);
+}
+
+export async function deleteMailTo(dataDir: string, studentId: string): Promise<void> {
+  const outbox = outboxOf(dataDir);
+  for (const name of await namesIn(outbox)) {
+    if (name.includes(studentId)) await rm(join(outbox, name), { force: true });
+  }
 }

@@ -53,7 +53,7 @@ export async function sendResetLink(
   if (!student) return;
 
   try {
-    await sendMail(college, {
+    await sendMail(college, student.id, {
       from: config.mailFrom ?? {
         name: 'Lectern',
         address: `no-reply@${new URL(publicUrl).hostname}`,

@@ -1,1 +1,2 @@
 export { privacyHandlers } from './routes';
+export { registerPrivacyCommands } from './commands';
