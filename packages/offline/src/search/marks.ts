@@ -23,6 +23,17 @@ export function markRanges(text: string, { prefixes, corrected }: Marks): MarkRa
   return ranges;
 }
 
+/** The marks that a text does not account for, or null if it shows a match for every word. */
+export function unmatchedIn(text: string, marks: Marks): Marks | null {
+  if (marks.prefixes.length === 0) return null;
+  const terms = wordsOf(text).map(({ term }) => term);
+  const prefixes = marks.prefixes.filter(
+    (prefix) => !terms.some((term) => term.startsWith(prefix)),
+  );
+  const corrections = terms.filter((term) => marks.corrected.has(term)).length;
+  return prefixes.length > corrections ? { ...marks, prefixes } : null;
+}
+
 const LEAD_CHARACTERS = 24;
 const EXCERPT_CHARACTERS = 160;
 

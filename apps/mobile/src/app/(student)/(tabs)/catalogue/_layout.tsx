@@ -1,0 +1,3 @@
+export { PlainStack as default } from '@/shell/layouts/plain-stack';
+
+export const unstable_settings = { anchor: 'index' };

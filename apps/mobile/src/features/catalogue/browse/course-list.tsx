@@ -1,0 +1,62 @@
+import { browse, type ListedCourse, type Listing } from '@lectern/offline/catalogue';
+import { router } from 'expo-router';
+import { computed } from 'mobx';
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
+import { useEngine } from '@/shell';
+import { List, type ListHandle } from '@/ui';
+import { CourseRow } from '../course-row';
+import { queryStringOf } from '../filter-link';
+import { FilterControls } from './filter-controls';
+import { ListingNotice } from './listing-notice';
+import { NoCourses } from './no-courses';
+import type { FilterState } from './use-filters';
+
+/** By place, so that a keystroke refills the rows on screen and mounts none. */
+const keyOf = (_: ListedCourse, place: number): string => String(place);
+
+export const CourseList = observer(function CourseList(
+  props: FilterState & { listing: Listing },
+): ReactElement {
+  const { listing, filters, change, settle } = props;
+  const ownId = useEngine().account.student.courseId;
+  const list = useRef<ListHandle<ListedCourse>>(null);
+  // Computed, because the listing's search index may arrive later.
+  const browsed = useMemo(
+    () => computed(() => browse(listing, filters, ownId)),
+    [listing, filters, ownId],
+  ).get();
+
+  const view = queryStringOf(filters);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  const open = useCallback(
+    (courseId: string) => {
+      settle();
+      router.push(`/catalogue/${courseId}`);
+    },
+    [settle],
+  );
+
+  return (
+    <List
+      ref={list}
+      testID="courses"
+      data={browsed.courses}
+      keyExtractor={keyOf}
+      // On the web any scroll would end the typing, even the one back to the top.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      header={
+        <>
+          <ListingNotice />
+          <FilterControls {...{ filters, browsed }} onChange={change} />
+        </>
+      }
+      empty={<NoCourses {...{ filters, browsed }} onChange={change} />}
+      renderItem={(course) => (
+        <CourseRow course={course} own={course.id === ownId} marks={browsed.marks} onOpen={open} />
+      )}
+    />
+  );
+});

@@ -1,0 +1,2 @@
+export { CatalogueScreen } from './browse/catalogue-screen';
+export { CoursePage } from './page/course-page';
