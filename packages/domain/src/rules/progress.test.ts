@@ -55,8 +55,8 @@ describe('merging progress', () => {
     expect(longer.completed).toBe(true);
   });
 
-  test('counts each second played once', () => {
-    fc.assert(
+  test('counts each second played once', async () => {
+    await fc.assert(
       fc.property(writes, (list) => {
         const ranges = list.flatMap((each) => each.playedRanges);
         const played = Array.from({ length: 600 }, (_, at) =>
@@ -68,8 +68,8 @@ describe('merging progress', () => {
     );
   });
 
-  test('order, repetition and combining beforehand change nothing', () => {
-    fc.assert(
+  test('order, repetition and combining beforehand change nothing', async () => {
+    await fc.assert(
       fc.property(writes, (list) => {
         const expected = mergeAll(list);
         expect(mergeAll([...list.toReversed(), ...list])).toEqual(expected);

@@ -35,7 +35,7 @@ test('a review from a device that missed the removal does not bring the item bac
   );
 });
 
-test('order and repetition change nothing', () => {
+test('order and repetition change nothing', async () => {
   const moment = fc.integer({ min: 1, max: 6 });
   const stamp = moment.map(toTime);
   const change = fc.oneof(
@@ -50,7 +50,7 @@ test('order and repetition change nothing', () => {
     .chain((list) =>
       fc.tuple(fc.constant(list), fc.shuffledSubarray(list, { minLength: list.length })),
     );
-  fc.assert(
+  await fc.assert(
     fc.property(twoOrders, ([list, shuffled]) => {
       expect(mergeAll([...shuffled, ...shuffled])).toEqual(mergeAll(list));
     }),
