@@ -65,6 +65,15 @@ export class Downloads implements Feature {
     return sum(this.library.rows.values().map((row) => this.library.storedBytes(row)));
   }
 
+  /** The time that the queue still needs at the present speed, or null while that is unknown. */
+  get secondsLeft(): number | null {
+    const bytesLeft = this.queuedIds
+      .flatMap((classId) => this.of(classId) ?? [])
+      .filter(({ state }) => state === 'queued' || state === 'downloading')
+      .map(({ sizeBytes, bytesDone }) => sizeBytes - bytesDone);
+    return this.runner.active?.meter.secondsFor(sum(bytesLeft)) ?? null;
+  }
+
   /** Set while "keep ahead" finds no room. */
   get shortageAhead(): Shortage | null {
     return this.automation.shortage;

@@ -1,0 +1,41 @@
+import type { Engine } from '@lectern/offline';
+import { DOWNLOAD_DAYS } from '@lectern/offline/downloads';
+import { router } from 'expo-router';
+import { showToast } from '@/ui';
+import { describeShortage, NETWORK_WAITS } from './words';
+
+/** Runs a change that the student asked for, and tells them if it could not be stored. */
+export function attempt(engine: Engine, change: Promise<unknown>): void {
+  change.catch((error: unknown) => {
+    engine.report(error);
+    showToast("Couldn't save on this phone. Free some space, then try again.", { error: true });
+  });
+}
+
+/** Queues classes or their updates, and says so at once if they do not fit or must wait. */
+export function request(engine: Engine, classIds: string[]): void {
+  const { downloads } = engine;
+  const requested = downloads.request(classIds).then((outcome) => {
+    if (outcome.kind === 'no-space') {
+      const manage = { label: 'Manage', onPress: () => router.navigate('/downloads') };
+      const action = downloads.totalBytes > 0 ? manage : undefined;
+      showToast(describeShortage(outcome), { error: true, action });
+    }
+    if (outcome.kind !== 'queued' || !outcome.wait) return;
+    const { title, message, goAhead } = NETWORK_WAITS[outcome.wait];
+    const onPress = (): void => attempt(engine, downloads.goAhead(classIds));
+    showToast(`${title}. ${message}`, {
+      action: goAhead ? { label: goAhead, onPress } : undefined,
+    });
+  });
+  attempt(engine, requested);
+}
+
+export function renew(engine: Engine, classIds: string[]): void {
+  showToast('Renewing…');
+  const renewed = engine.downloads.renew(classIds).then((failure) => {
+    if (failure) showToast(`Couldn't renew. ${failure.message}`, { error: true });
+    else showToast(`Renewed for ${DOWNLOAD_DAYS} days`);
+  });
+  attempt(engine, renewed);
+}

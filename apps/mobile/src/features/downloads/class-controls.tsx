@@ -1,0 +1,86 @@
+import { observer } from 'mobx-react-lite';
+import { type ReactElement, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useEngine } from '@/shell';
+import { Button, formatBytes, IconButton } from '@/ui';
+import { attempt, request } from './actions';
+import { DownloadSheet } from './download-sheet';
+import { standingOf } from './standing';
+
+interface ClassProps {
+  classId: string;
+}
+
+/** Remembers whose sheet is open, since a list hands its rows on to other classes. */
+function useSheet(classId: string): { open: () => void; sheet: ReactElement | null } {
+  const [openFor, setOpenFor] = useState<string | null>(null);
+  const download = useEngine().downloads.of(classId);
+  if (openFor !== null && (openFor !== classId || !download)) setOpenFor(null);
+  return {
+    open: () => setOpenFor(classId),
+    sheet: openFor ? <DownloadSheet classId={openFor} onClose={() => setOpenFor(null)} /> : null,
+  };
+}
+
+/** A class row's state icon. A tap downloads, pauses or resumes, or else shows the choices. */
+export const DownloadControl = observer(function DownloadControl({
+  classId,
+}: ClassProps): ReactElement | null {
+  const engine = useEngine();
+  const { downloads, course } = engine;
+  const { open, sheet } = useSheet(classId);
+  const download = downloads.of(classId);
+  if (!download) {
+    const outline = course.classById(classId);
+    if (!outline) return null;
+    return (
+      <IconButton
+        icon="arrow-down-circle-outline"
+        tone="muted"
+        label={`Download ${outline.title}, ${formatBytes(outline.videoSizeBytes)}`}
+        onPress={() => request(engine, [classId])}
+      />
+    );
+  }
+
+  const { title, state } = download;
+  const { icon, text, tone } = standingOf(download);
+  const pause = (): void => attempt(engine, downloads.pause([classId]));
+  const resume = (): void => attempt(engine, downloads.resume([classId]));
+  if (state === 'downloading') {
+    return <IconButton icon={icon} tone="brand" label={`Pause ${title}`} onPress={pause} />;
+  }
+  if (state === 'paused') {
+    return <IconButton icon={icon} tone="brand" label={`Resume ${title}`} onPress={resume} />;
+  }
+  return (
+    <>
+      <IconButton icon={icon} tone={tone} label={`${text}: options for ${title}`} onPress={open} />
+      {sheet}
+    </>
+  );
+});
+
+/** The player's button. It downloads the class, and from then on shows its state and choices. */
+export const DownloadButton = observer(function DownloadButton({
+  classId,
+  style,
+}: ClassProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+  const engine = useEngine();
+  const { open, sheet } = useSheet(classId);
+  const download = engine.downloads.of(classId);
+  const standing = download && standingOf(download);
+  return (
+    <>
+      <Button
+        compact
+        variant={download?.state === 'failed' ? 'danger' : 'soft'}
+        icon={standing?.ready ? 'checkmark-circle' : (standing?.icon ?? 'download-outline')}
+        label={standing?.text ?? 'Download'}
+        style={style}
+        onPress={download ? open : () => request(engine, [classId])}
+      />
+      {sheet}
+    </>
+  );
+});

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useEngine } from '@/shell';
+import { Button, formatBytes, plural } from '@/ui';
+import { request } from './actions';
+
+/** Downloads a discipline, or the rest of it, and shows the size first. */
+export const DownloadDisciplineButton = observer(function DownloadDisciplineButton(props: {
+  disciplineId: string;
+}): ReactElement | null {
+  const engine = useEngine();
+  const { course, downloads } = engine;
+  const classes = course.disciplineById(props.disciplineId)?.classes ?? [];
+  if (classes.length === 0) return null;
+
+  const { classIds, sizeBytes } = downloads.missingOf(classes);
+  if (classIds.length > 0) {
+    const what = classIds.length === classes.length ? 'all' : 'the rest';
+    return (
+      <Button
+        variant="soft"
+        icon="download-outline"
+        label={`Download ${what} · ${formatBytes(sizeBytes)}`}
+        onPress={() => request(engine, classIds)}
+      />
+    );
+  }
+  const unfinished = classes.filter(({ id }) => !downloads.isDownloaded(id)).length;
+  return (
+    <Button
+      variant="soft"
+      icon={unfinished > 0 ? 'hourglass-outline' : 'checkmark-circle'}
+      label={unfinished > 0 ? `${plural(unfinished, 'class')} in the queue` : 'All downloaded'}
+      onPress={() => router.push('/downloads')}
+    />
+  );
+});

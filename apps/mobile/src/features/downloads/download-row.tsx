@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEngine } from '@/shell';
+import { IconButton, ListRow, ProgressBar, space, Text } from '@/ui';
+import { attempt } from './actions';
+import { DownloadControl } from './class-controls';
+import { standingOf } from './standing';
+import { describeExpiry, describeSize, describeTimeLeft, explain, percentDone } from './words';
+
+interface RowProps {
+  classId: string;
+}
+
+export const QueueRow = observer(function QueueRow({ classId }: RowProps): ReactElement | null {
+  const engine = useEngine();
+  const download = engine.downloads.of(classId);
+  if (!download) return null;
+  const { title, state } = download;
+  const secondsLeft = state === 'downloading' && download.secondsLeft;
+  return (
+    <ListRow
+      testID={`download-${classId}`}
+      title={title}
+      caption={describeSize(download)}
+      status={
+        secondsLeft ? { text: describeTimeLeft(secondsLeft), tone: 'muted' } : standingOf(download)
+      }
+      trailing={
+        <>
+          <DownloadControl classId={classId} />
+          <IconButton
+            icon="close"
+            size={22}
+            tone="muted"
+            label={`Cancel ${title}`}
+            onPress={() => attempt(engine, engine.downloads.cancel([classId]))}
+          />
+        </>
+      }
+    >
+      <View style={styles.progress}>
+        <ProgressBar percent={percentDone(download)} label={`${title} downloaded`} />
+        {state === 'failed' && (
+          <Text variant="caption" tone="muted">
+            {explain(download)}
+          </Text>
+        )}
+      </View>
+    </ListRow>
+  );
+});
+
+export const CopyRow = observer(function CopyRow(
+  props: RowProps & { onOptions: (classId: string) => void },
+): ReactElement | null {
+  const { classId, onOptions } = props;
+  const { course, downloads } = useEngine();
+  const download = downloads.of(classId);
+  if (!download?.copy) return null;
+  const { title, copy } = download;
+  const outline = course.classById(classId);
+  const discipline = outline && course.disciplineById(outline.disciplineId);
+  const facts = [discipline?.title ?? 'No longer in your course', describeSize(download)];
+  return (
+    <ListRow
+      testID={`download-${classId}`}
+      title={title}
+      caption={facts.join(' · ')}
+      onPress={outline ? () => router.push(`/class/${classId}`) : () => onOptions(classId)}
+      trailing={
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={22}
+          tone="muted"
+          label={`Options for ${title}`}
+          onPress={() => onOptions(classId)}
+        />
+      }
+    >
+      <Text variant="caption" tone="muted" style={styles.expiry}>
+        <Text tone={copy.validity === 'valid' ? 'muted' : 'due'} strong={copy.validity !== 'valid'}>
+          {describeExpiry(copy)}
+        </Text>
+        {copy.updateAvailable && ' · '}
+        {copy.updateAvailable && (
+          <Text tone="due" strong>
+            Update available
+          </Text>
+        )}
+      </Text>
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  progress: { gap: space.sm },
+  // The expiry is a second line of the caption, not a part set off from it.
+  expiry: { marginTop: -6 },
+});
