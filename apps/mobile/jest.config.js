@@ -1,0 +1,42 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+const engineRequire = createRequire(require.resolve('@lectern/offline'));
+
+/** Packages that ship only ES modules or Flow, which Jest must compile. */
+const UNCOMPILED = [
+  '\\.pnpm',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@open-spaced-repetition',
+  'mobx',
+  'nitro-core',
+  'standard-navigation',
+  'ts-fsrs',
+  'uuid',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/plugins'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.woff2$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest has no XMLHttpRequest, so requests reach the real server through axios's Node build.
+    '^axios$': engineRequire.resolve('axios'),
+  },
+});
+
+export default {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+};
