@@ -1,6 +1,11 @@
 import type { DownloadPorts, MediaFolder, StoredFile } from '@lectern/offline/downloads';
 import { openFolder, unlessMissing } from './opfs/folder';
+import type { Task } from './opfs/messages';
 import { askWorker } from './opfs/worker-client';
+
+async function change(task: Task): Promise<void> {
+  await askWorker(task);
+}
 
 /** Videos live in the origin's private file system. The page reads it; a worker writes. */
 function mediaFolder(storageKey: string): MediaFolder {
@@ -31,12 +36,10 @@ function mediaFolder(storageKey: string): MediaFolder {
       askedToPersist = true;
       await askWorker({ kind: 'fetch', storageKey, name, url, headers }, { signal, onProgress });
     },
-    append: async (source, name) =>
-      void (await askWorker({ kind: 'append', storageKey, name, source })),
-    move: async (source, name) =>
-      void (await askWorker({ kind: 'move', storageKey, name, source })),
+    append: (source, name) => change({ kind: 'append', storageKey, name, source }),
+    move: (source, name) => change({ kind: 'move', storageKey, name, source }),
     sha256: (name) => askWorker({ kind: 'sha256', storageKey, name }),
-    remove: async (name) => void (await askWorker({ kind: 'remove', storageKey, name })),
+    remove: (name) => change({ kind: 'remove', storageKey, name }),
     async open(name) {
       const uri = URL.createObjectURL(await read(name));
       return { uri, close: () => URL.revokeObjectURL(uri) };
