@@ -1,1 +1,6 @@
+export type { Ending, OpenClass } from './open-class';
 export { Playback } from './playback';
+export { SPEEDS, type Speed } from './preferences';
+export type { Phase, Transport } from './transport';
+export type { Trouble } from './video-feed';
+export type { Reading, VideoEvent, VideoPort, VideoSource } from './video-port';

@@ -1,11 +1,39 @@
-import type { Core } from '../core';
+import type { ClassOutline } from '@lectern/domain';
+import type { Core, Feature } from '../core';
 import type { Downloads } from '../downloads';
+import { OpenClass, type OpenOptions } from './open-class';
+import { Preferences } from './preferences';
+import { ProgressSaver } from './progress-saver';
 
-export class Playback {
+/** Watching classes, streamed or downloaded. */
+export class Playback implements Feature {
+  readonly preferences: Preferences;
+  readonly saver: ProgressSaver;
+  private readonly opened = new Set<OpenClass>();
+
   constructor(
     readonly core: Core,
     readonly downloads: Downloads,
-  ) {}
+  ) {
+    this.preferences = new Preferences(core.ports.settings, core.storageKey);
+    this.saver = new ProgressSaver(core);
+  }
 
-  async load(): Promise<void> {}
+  /** Starts playing a class, and pauses any other. Nothing is stored until the playhead moves. */
+  open(outline: ClassOutline, options: OpenOptions): OpenClass {
+    for (const other of this.opened) other.transport.pause();
+    const opened = new OpenClass(this, outline, options);
+    this.opened.add(opened);
+    return opened;
+  }
+
+  /** For `OpenClass.close`. Answers whether the class was still open. */
+  forget(closed: OpenClass): boolean {
+    return this.opened.delete(closed);
+  }
+
+  stop(): Promise<void> {
+    for (const opened of this.opened) opened.close();
+    return this.saver.stop();
+  }
 }

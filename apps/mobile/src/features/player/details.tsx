@@ -1,0 +1,109 @@
+import type { OpenClass } from '@lectern/offline/playback';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DownloadButton } from '@/features/downloads';
+import { AddToReviewButton } from '@/features/review';
+import { SummaryView } from '@/features/summary';
+import { useEngine } from '@/shell';
+import { Segmented, size, space, StateView, Text } from '@/ui';
+import { Exercises } from './exercises';
+import { Notices } from './notices';
+
+type Tab = 'summary' | 'exercises';
+
+/** The least height of the summary. On a small phone the title scrolls away to make room. */
+const READING_HEIGHT = 280;
+
+const Material = observer(function Material({ opened, tab }: { opened: OpenClass; tab: Tab }) {
+  const { material } = opened;
+  const { outcome } = material;
+  if (!outcome) return <StateView kind="loading" />;
+  if (outcome.kind !== 'ok') {
+    const offline = outcome.kind === 'offline';
+    return (
+      <StateView
+        kind={offline ? 'offline' : 'error'}
+        title={offline ? "You're offline" : `Couldn't load the ${tab}`}
+        message={offline ? 'Download a class to study it with no connection.' : outcome.message}
+        action={{ label: 'Try again', onPress: () => void material.load() }}
+      />
+    );
+  }
+  if (tab === 'exercises') return <Exercises content={outcome.value} />;
+  return (
+    <View style={styles.reading}>
+      <View style={StyleSheet.absoluteFill}>
+        <SummaryView html={outcome.value.summaryHtml} />
+      </View>
+    </View>
+  );
+});
+
+/** All that is under the picture. */
+export const Details = observer(function Details({ opened }: { opened: OpenClass }) {
+  const { course, progress } = useEngine();
+  const insets = useSafeAreaInsets();
+  const [tab, setTab] = useState<Tab>('summary');
+  const { id, title, order, disciplineId, questionCount, essayCount } = opened.outline;
+  const discipline = course.disciplineById(disciplineId);
+  const exerciseCount = questionCount + essayCount;
+  const tabs = [
+    { value: 'summary', label: 'Summary' },
+    { value: 'exercises', label: exerciseCount > 0 ? `Exercises (${exerciseCount})` : 'Exercises' },
+  ] as const;
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+    >
+      <Notices opened={opened} />
+      <View>
+        {discipline && (
+          <Text variant="caption" tone="muted">
+            {`${discipline.title} · Class ${order} of ${discipline.classes.length}`}
+            {progress.isCompleted(id) && (
+              <Text tone="brand" strong>
+                {' · Watched'}
+              </Text>
+            )}
+          </Text>
+        )}
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <DownloadButton classId={id} style={styles.action} />
+        <AddToReviewButton
+          classId={id}
+          getPositionSec={() => opened.transport.second}
+          style={styles.action}
+        />
+      </View>
+      <Segmented<Tab>
+        role="tab"
+        label="Class material"
+        options={tabs}
+        value={tab}
+        onChange={setTab}
+      />
+      <Material opened={opened} tab={tab} />
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.lg,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, maxWidth: '100%' },
+  reading: { flexGrow: 1, minHeight: READING_HEIGHT },
+});

@@ -1,0 +1,24 @@
+import type { Trouble } from '@lectern/offline/playback';
+
+export const SAVE_FAILED =
+  "Couldn't save your progress on this phone. Free some space and keep the app open: it will try again.";
+
+/** Why a class will not play, and what to do about it. */
+export function explain(trouble: Trouble): string {
+  switch (trouble.kind) {
+    case 'offline':
+      return "Can't reach your college. It will play when you are back online.";
+    case 'download-expired':
+      return 'This download has expired. Go online once to renew it.';
+    case 'download-broken':
+      return "The downloaded copy won't play. Go online to stream it or download it again.";
+    case 'stream-broken':
+      return "The video isn't arriving. Check your connection.";
+    default:
+      return trouble.message;
+  }
+}
+
+export function formatSpeed(speed: number): string {
+  return `${speed}×`;
+}
