@@ -23,8 +23,7 @@ export class Device {
       offline: computed,
       setNetwork: action,
       setForeground: action,
-      noteUnreachable: action,
-      noteServerTime: action,
+      setReachable: action,
     });
   }
 
@@ -58,15 +57,20 @@ export class Device {
     this.foreground = foreground;
   }
 
-  noteUnreachable(): void {
-    this.reachable = false;
+  setReachable(reachable: boolean): void {
+    this.reachable = reachable;
   }
 
-  noteServerTime(serverMs: number): void {
-    this.reachable = true;
-    // Latency alone must not make the clock jitter.
-    if (Math.abs(serverMs - this.now()) < OFFSET_TOLERANCE_MS) return;
-    this.offsetMs = serverMs - this.ports.clock.now();
-    this.ports.settings.set(this.offsetKey, String(this.offsetMs));
+  /**
+   * The server read its clock at some point between asking and now, which can be hours apart
+   * if the app was suspended. The correction moves only as far as that proves necessary.
+   */
+  noteServerTime(serverMs: number, askedAtDeviceMs: number): void {
+    const least = serverMs - this.ports.clock.now();
+    const most = serverMs - askedAtDeviceMs;
+    const offsetMs = Math.max(least, Math.min(this.offsetMs, most));
+    if (Math.abs(offsetMs - this.offsetMs) < OFFSET_TOLERANCE_MS) return;
+    this.offsetMs = offsetMs;
+    this.ports.settings.set(this.offsetKey, String(offsetMs));
   }
 }

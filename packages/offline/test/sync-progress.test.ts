@@ -78,6 +78,16 @@ describe('progress across kills and devices', () => {
     expect((await onServer()).progress[0].positionSec).toBe(40);
   });
 
+  test('an answer read hours late, by an app that was suspended, leaves the clock right', async () => {
+    const { addPhone, clock } = await openCampus();
+    const phone = await addPhone();
+    const askedAt = phone.now();
+    const serverMs = clock.now();
+    await clock.advance(8 * HOUR);
+    phone.engine.device.noteServerTime(serverMs, askedAt);
+    expect(phone.engine.device.now()).toBe(clock.now());
+  });
+
   test('an unchanged course opens with two requests', async () => {
     const { addPhone } = await openCampus();
     const phone = await addPhone();

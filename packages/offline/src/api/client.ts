@@ -113,6 +113,7 @@ export class Api {
     };
     this.inFlight.add(abort);
     restartTimer();
+    const askedAt = this.ports.clock.now();
     const response = await this.http
       .request<string>({
         method: route.method,
@@ -129,16 +130,15 @@ export class Api {
 
     if (this.closed) return failures.offline;
     if (!response) {
-      this.device.noteUnreachable();
+      this.device.setReachable(false);
       const timedOut = abort.signal.aborted && this.device.network !== 'none';
       return timedOut ? failures.timeout : failures.offline;
     }
     const { status, data: text } = response;
-    const failure = this.failureIn({
-      status,
-      text,
-      serverTime: headerOf(response, SERVER_TIME_HEADER),
-    });
+    const serverTime = headerOf(response, SERVER_TIME_HEADER);
+    const serverMs = Date.parse(serverTime ?? '');
+    if (!Number.isNaN(serverMs)) this.device.noteServerTime(serverMs, askedAt);
+    const failure = this.failureIn({ status, text, serverTime });
     if (failure) return failure;
     if (status === 304) return { kind: 'unchanged' };
     return { kind: 'ok', value: text, etag: headerOf(response, 'etag') ?? null };
@@ -178,9 +178,8 @@ export class Api {
   }
 
   private failureIn({ status, serverTime, text }: RawAnswer): Failure | null {
-    const serverMs = Date.parse(serverTime ?? '');
-    if (Number.isNaN(serverMs)) return status >= 500 ? failures.down : failures.foreign;
-    this.device.noteServerTime(serverMs);
+    if (!serverTime) return status >= 500 ? failures.down : failures.foreign;
+    this.device.setReachable(true);
     if (status < 400) return null;
 
     const error = parseJson(errorAnswerSchema, text)?.error;
