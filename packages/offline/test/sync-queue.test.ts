@@ -70,7 +70,7 @@ describe('the write queue', () => {
     expect((await onServer()).progress).toHaveLength(1);
   });
 
-  test.each(['gateway-error', 'portal-page', 'proxy-login'])(
+  test.each(['server-error', 'gateway-error', 'portal-page', 'proxy-login'])(
     'backs off on a %s, shows "not synced" after five attempts, and sends on Retry',
     async (fault) => {
       const { addPhone, classes, clock, onServer } = await openCampus();

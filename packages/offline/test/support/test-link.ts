@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER, toTime } from '@lectern/domain';
 import axios, {
   type AxiosAdapter,
   type AxiosResponse,
@@ -5,6 +6,7 @@ import axios, {
 } from 'axios';
 import type { NetworkKind, NetworkMonitor } from '../../src';
 import type { Life } from './life';
+import type { TestClock } from './test-clock';
 
 /** What can happen to a request on its way. */
 export type Fault =
@@ -15,6 +17,8 @@ export type Fault =
   | 'reply-lost'
   /** Accepted and never answered. */
   | 'hangs'
+  /** The API itself answers 500. */
+  | 'server-error'
   | 'gateway-error'
   /** A captive portal answers 200 with its own page. */
   | 'portal-page'
@@ -40,6 +44,8 @@ export class TestLink {
   /** Requests that the server is working on right now. */
   readonly onTheWire = new Set<Promise<unknown>>();
   private readonly listeners = new Set<(network: NetworkKind) => void>();
+
+  constructor(private readonly clock: TestClock) {}
 
   setNetwork(network: NetworkKind): void {
     this.network = network;
@@ -74,6 +80,11 @@ export class TestLink {
         if (config.signal?.aborted) reject(new Error('Aborted'));
         config.signal?.addEventListener?.('abort', () => reject(new Error('Aborted')));
       });
+    }
+    if (fault === 'server-error') {
+      const data = JSON.stringify({ error: { code: 'server_error', message: 'Something broke.' } });
+      const headers = { [SERVER_TIME_HEADER]: toTime(this.clock.now()) };
+      return { status: 500, statusText: '', headers, data, config };
     }
     if (fault !== 'none' && fault !== 'reply-lost') {
       const data = '<html><body>Welcome aboard</body></html>';
