@@ -1,3 +1,4 @@
+import { keepSpareDatabaseFiles } from './sql-pool.web';
 import type * as Native from './storage-claim';
 
 const LOCK = 'lectern-storage';
@@ -7,9 +8,11 @@ export const claimStorage: typeof Native.claimStorage = async (onHeldElsewhere) 
   if (!window.isSecureContext) {
     throw new Error('Lectern can store your classes only at an https:// address or on localhost.');
   }
-  if (await holdLock({ ifAvailable: true })) return;
-  onHeldElsewhere();
-  await holdLock({});
+  if (!(await holdLock({ ifAvailable: true }))) {
+    onHeldElsewhere();
+    await holdLock({});
+  }
+  await keepSpareDatabaseFiles();
 };
 
 /** Answers whether the lock was granted, and then keeps it for the life of the page. */

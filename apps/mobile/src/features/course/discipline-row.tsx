@@ -8,13 +8,15 @@ import { describeCompletion } from './completion';
 
 export const DisciplineRow = observer(function DisciplineRow(props: {
   discipline: Discipline;
+  /** Replaces the plain title, to mark what a search matched. */
+  title?: ReactElement;
 }): ReactElement {
   const { id, title, order } = props.discipline;
   const completion = useEngine().progress.completionOf(props.discipline);
   const finished = completion.percent === 100;
   return (
     <ListRow
-      title={title}
+      title={props.title ?? title}
       caption={describeCompletion(completion)}
       leading={finished ? <IconTile icon="checkmark" /> : <IconTile text={order} tint="neutral" />}
       chevron

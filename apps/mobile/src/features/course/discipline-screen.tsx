@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { DownloadDisciplineButton } from '@/features/downloads';
 import { useEngine } from '@/shell';
 import { List, ProgressBar, Screen, ScreenTitle, space, StateView } from '@/ui';
 import { ClassRow } from './class-row';
 import { describeCompletion } from './completion';
 import { CoursePending } from './course-pending';
+import { NoClasses } from './no-classes';
 
 export const DisciplineScreen = observer(function DisciplineScreen(props: {
   disciplineId: string;
@@ -24,14 +26,7 @@ export const DisciplineScreen = observer(function DisciplineScreen(props: {
         keyExtractor={keyOf}
         renderItem={renderClass}
         header={<DisciplineHeader discipline={discipline} />}
-        empty={
-          <StateView
-            kind="empty"
-            icon="videocam-outline"
-            title="No classes yet"
-            message="They will appear here once your teachers publish them."
-          />
-        }
+        empty={<NoClasses />}
       />
     </Screen>
   );
@@ -51,6 +46,7 @@ const DisciplineHeader = observer(function DisciplineHeader(props: {
         <ScreenTitle title={discipline.title} caption={describeCompletion(completion)} />
         <ProgressBar percent={completion.percent} label="Discipline completed" />
       </View>
+      <DownloadDisciplineButton disciplineId={discipline.id} />
     </>
   );
 });

@@ -4,3 +4,4 @@ export { CourseScreen } from './course-screen';
 export { DisciplineScreen } from './discipline-screen';
 export { describeCount } from './completion';
 export { SyncNotices } from './sync-notices';
+export { NoClasses } from './no-classes';

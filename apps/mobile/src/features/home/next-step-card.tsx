@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { openClass } from '@/features/course';
+import { NoClasses, openClass } from '@/features/course';
+import { usePreparedStream } from '@/features/player';
 import { useEngine } from '@/shell';
 import {
   Card,
@@ -15,7 +16,6 @@ import {
   ProgressBar,
   radius,
   space,
-  StateView,
   Text,
   useTextScale,
   useTheme,
@@ -43,12 +43,7 @@ export const NextStepCard = observer(function NextStepCard(): ReactElement | nul
   }
   return (
     <Card>
-      <StateView
-        kind="empty"
-        icon="videocam-outline"
-        title="No classes yet"
-        message="Your first class will appear here once it is published."
-      />
+      <NoClasses />
     </Card>
   );
 });
@@ -59,6 +54,7 @@ const ClassHero = observer(function ClassHero(props: {
   positionSec?: number;
 }): ReactElement {
   const { target, positionSec } = props;
+  usePreparedStream(target.id);
   const discipline = useEngine().course.disciplineById(target.disciplineId);
   const time = positionSec
     ? `${formatClock(positionSec)} of ${formatClock(target.durationSec)}`

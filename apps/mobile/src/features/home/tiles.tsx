@@ -4,13 +4,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeCount } from '@/features/course';
 import { useEngine } from '@/shell';
-import { space } from '@/ui';
+import { formatBytes, formatCount, plural, space } from '@/ui';
 import { Tile } from './tile';
 
 export function Tiles(): ReactElement {
   return (
     <View style={styles.tiles}>
       <ProgressTile />
+      <DownloadsTile />
+      <ReviewTile />
     </View>
   );
 }
@@ -25,6 +27,33 @@ const ProgressTile = observer(function ProgressTile(): ReactElement {
       title={`${overall.percent}%`}
       caption={describeCount(overall)}
       onPress={() => router.push('/progress')}
+    />
+  );
+});
+
+const DownloadsTile = observer(function DownloadsTile(): ReactElement {
+  const { count, totalBytes, queuedIds } = useEngine().downloads;
+  const stored = count > 0 ? `${plural(count, 'class')}, ${formatBytes(totalBytes)}` : 'None yet';
+  return (
+    <Tile
+      icon="download"
+      tint="brand"
+      title="Downloads"
+      caption={queuedIds.length > 0 ? `${formatCount(queuedIds.length)} in the queue` : stored}
+      onPress={() => router.push('/downloads')}
+    />
+  );
+});
+
+const ReviewTile = observer(function ReviewTile(): ReactElement {
+  const { dueCount } = useEngine().review;
+  return (
+    <Tile
+      icon="repeat"
+      tint={dueCount > 0 ? 'due' : 'brand'}
+      title={dueCount > 0 ? `${formatCount(dueCount)} to review` : 'Review'}
+      caption={dueCount > 0 ? 'Due today' : 'Nothing due'}
+      onPress={() => router.navigate('/review')}
     />
   );
 });

@@ -7,11 +7,11 @@ type Step = 'closed' | 'sending' | 'asking' | 'keeping' | 'deleting';
 
 export const SignOutRow = observer(function SignOutRow(): ReactElement {
   const session = useSession();
-  const { queue, report } = useEngine();
+  const { downloads, queue, report } = useEngine();
   const [step, setStep] = useState<Step>('closed');
   const leaving = step === 'keeping' || step === 'deleting';
   const unsent = queue.unsent.length;
-  const downloadCount: number = 0;
+  const downloadCount = new Set([...downloads.doneIds, ...downloads.queuedIds]).size;
 
   async function ask(): Promise<void> {
     setStep('sending');

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
+import { useEngine } from '../contexts';
 
 export const TABS = [
   { name: 'index', href: '/', label: 'Home', icon: 'home' },
@@ -18,7 +19,7 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
   const styles = useStyles();
   const pathname = usePathname();
   const current = state.routes[state.index];
-  const dueCount = 0;
+  const { dueCount } = useEngine().review;
 
   function open(tab: (typeof TABS)[number]): void {
     const route = state.routes.find(({ name }) => name === tab.name);

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
 
@@ -19,6 +19,13 @@ export interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'
 /** A list that mounts only the rows in view. Rows are recycled, so they should keep no state. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { renderItem, header, empty, topmost, ...rest } = props;
+  // FlashList draws every row again whenever this function changes.
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={styles.row}>{renderItem(item, index)}</View>
+    ),
+    [renderItem],
+  );
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -30,7 +37,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       }
       ListEmptyComponent={empty}
       {...rest}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      renderItem={renderRow}
     />
   );
 }
