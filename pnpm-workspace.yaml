@@ -76,6 +76,7 @@ catalog:
   file-type: 22.4.0
   helmet: 9.0.0
   htmlparser2: 12.1.0
+  ical-generator: 11.1.4
   image-size: 2.4.0
   jest: 30.5.2
   jest-expo: 58.0.16
