@@ -1,3 +1,5 @@
 import type { ReminderPorts } from '@lectern/offline/reminders';
+import { calendar } from './calendar';
+import { push } from './push';
 
-export const reminderPorts: ReminderPorts = {};
+export const reminderPorts: ReminderPorts = { push, calendar };
