@@ -137,9 +137,9 @@ class ExpoVideo implements Video {
   private followPlaying(isPlaying: boolean): void {
     // Both phones also stop "playing" to buffer, and say so in the status first.
     if (!this.inPlace || (!isPlaying && this.status === 'loading')) return;
-    const fromOutside = isPlaying && !this.shouldPlay;
     this.shouldPlay = isPlaying;
-    if (fromOutside && this.player.playing) this.player.playbackRate = this.speed;
+    // The lock screen's play button goes past `play`.
+    if (isPlaying && this.player.playbackRate !== this.speed) this.setSpeed(this.speed);
     this.emit({ kind: isPlaying ? 'playing' : 'paused' });
   }
 

@@ -100,6 +100,8 @@ export class Transport {
     this.watchForStall();
     if (this.loaded) this.video.pause();
     this.save();
+    // A player that is buffering has already stopped, and will not say so again.
+    if (this.waiting) this.meter.stop();
   }
 
   seekTo(positionSec: number): void {

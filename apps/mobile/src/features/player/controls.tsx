@@ -1,9 +1,9 @@
 import type { OpenClass } from '@lectern/offline/playback';
 import { observer } from 'mobx-react-lite';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { Video } from '@/platform/video';
 import { useEngine } from '@/shell';
-import { IconButton, Icon, showToast, space, Text, Touchable, useTheme } from '@/ui';
+import { IconButton, Icon, makeStyles, showToast, space, Text, Touchable, useTheme } from '@/ui';
 import { SeekBar, STEP_SEC } from './seek-bar';
 import { formatSpeed } from './words';
 
@@ -22,6 +22,7 @@ export const Controls = observer(function Controls(props: ControlsProps) {
   const { opened, video, fullscreen, onUse } = props;
   const { transport } = opened;
   const { preferences } = useEngine().playback;
+  const styles = useStyles();
   const { colors } = useTheme();
   const using = (act: () => void) => () => {
     act();
@@ -54,13 +55,11 @@ export const Controls = observer(function Controls(props: ControlsProps) {
           />
         )}
         {video.canFloat && (
-          <IconButton
-            icon="browsers-outline"
-            label="Picture in picture"
-            size={22}
-            tone="onPrimary"
-            onPress={using(float)}
-          />
+          <Touchable aria-label="Picture in picture" onPress={using(float)} style={styles.tool}>
+            <View style={styles.floatIcon}>
+              <View style={styles.floatWindow} />
+            </View>
+          </Touchable>
         )}
         <IconButton
           icon={fullscreen ? 'contract' : 'expand'}
@@ -105,10 +104,22 @@ export const Controls = observer(function Controls(props: ControlsProps) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   tools: { flexDirection: 'row', alignSelf: 'flex-end', paddingRight: space.xs },
   tool: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   transport: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', gap: space.xl },
   skip: { width: 56, height: 56 },
   play: { width: 64, height: 64, alignItems: 'center', justifyContent: 'center' },
-});
+  // The icon set has none for picture in picture.
+  floatIcon: {
+    width: 22,
+    height: 17,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    padding: 2,
+    borderWidth: 1.5,
+    borderRadius: 4,
+    borderColor: colors.onPrimary,
+  },
+  floatWindow: { width: 8, height: 6, borderRadius: 1.5, backgroundColor: colors.onPrimary },
+}));

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
-import { Button, formatClock, size, space, Text } from '@/ui';
+import { Button, type ButtonProps, formatClock, size, space, Text } from '@/ui';
 import { explain } from './words';
 
 interface PanelProps {
@@ -33,6 +33,10 @@ function Panel({ title, message, role, children }: PanelProps): ReactElement {
   );
 }
 
+function Offer(props: ButtonProps): ReactElement {
+  return <Button compact style={styles.button} {...props} />;
+}
+
 export const TroublePanel = observer(function TroublePanel(props: {
   opened: OpenClass;
   trouble: Trouble;
@@ -47,14 +51,9 @@ export const TroublePanel = observer(function TroublePanel(props: {
       message={offersCopy ? 'The stream stopped, but you have it downloaded.' : explain(trouble)}
     >
       {offersCopy && (
-        <Button
-          compact
-          label="Play downloaded copy"
-          onPress={() => opened.transport.retry('download')}
-        />
+        <Offer label="Play downloaded copy" onPress={() => opened.transport.retry('download')} />
       )}
-      <Button
-        compact
+      <Offer
         label="Retry"
         icon="refresh"
         variant={offersCopy ? 'soft' : 'primary'}
@@ -86,20 +85,18 @@ export function EndingPanel(props: { opened: OpenClass; ending: Ending }): React
       message={describeEnding(ending)}
     >
       {skipped ? (
-        <Button compact label="Watch skipped part" onPress={playFrom(skipped[0])} />
+        <Offer label="Watch skipped part" onPress={playFrom(skipped[0])} />
       ) : (
-        <Button compact label="Watch again" variant="soft" onPress={playFrom(0)} />
+        <Offer label="Watch again" variant="soft" onPress={playFrom(0)} />
       )}
       {next?.available ? (
-        <Button
-          compact
+        <Offer
           label="Next class"
           variant={skipped ? 'soft' : 'primary'}
           onPress={() => router.replace(`/class/${next.outline.id}`)}
         />
       ) : (
-        <Button
-          compact
+        <Offer
           label="All classes"
           variant={skipped ? 'soft' : 'primary'}
           onPress={() => router.dismissTo(`/discipline/${opened.outline.disciplineId}`)}
@@ -113,5 +110,6 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
   // Clear of the back button.
   words: { gap: space.xs, paddingHorizontal: size.target - space.md },
+  button: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

@@ -1,5 +1,5 @@
 import type { ClassOutline } from '@lectern/domain';
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -14,6 +14,8 @@ import { useOpenClass } from './use-open-class';
 
 /** A window that is wider than high and lower than this is a phone on its side. */
 const LOW_WINDOW = 500;
+/** On iOS a drag along the seek bar would otherwise also swipe the screen away. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 function Player({ outline, atSec }: { outline: ClassOutline; atSec?: number }): ReactElement {
   const styles = useStyles();
@@ -31,6 +33,7 @@ function Player({ outline, atSec }: { outline: ClassOutline; atSec?: number }): 
     fullscreen ? setFullscreen(false) : goBack(`/discipline/${outline.disciplineId}`);
   return (
     <View style={styles.screen}>
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
       {focused && <StatusBar style="light" hidden={filling} />}
       {showing && (
         <>

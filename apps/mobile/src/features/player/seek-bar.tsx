@@ -80,7 +80,8 @@ export const SeekBar = observer(function SeekBar({ opened, onUse }: SeekBarProps
       </Text>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no swipe gestures.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label="Position"
         aria-valuemin={0}

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, size, space, ThemeScope, useTheme } from '@/ui';
+import { IconButton, size, space, ThemeScope, useTextScale, useTheme } from '@/ui';
 import { Caption } from './caption';
 import { Controls } from './controls';
 import { EndingPanel, TroublePanel } from './panels';
@@ -29,7 +29,10 @@ export const Stage = observer(function Stage(props: StageProps) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [choosingSpeed, setChoosingSpeed] = useState(false);
-  const { shown, wake, hide } = useFadingControls(phase !== 'playing' || choosingSpeed);
+  const controls = useFadingControls(phase !== 'playing' || choosingSpeed);
+  const { wake, hide } = controls;
+  // Large captions would cover the whole of a small picture.
+  const captionsBelow = useTextScale() > 1.4 && !filling;
 
   const panel =
     feed.state.kind === 'failed' ? (
@@ -37,6 +40,7 @@ export const Stage = observer(function Stage(props: StageProps) {
     ) : (
       opened.ending && <EndingPanel opened={opened} ending={opened.ending} />
     );
+  const shown = controls.shown || Boolean(panel);
   const height = Math.min((window.width * 9) / 16, window.height / 2);
   const frame = filling ? styles.fill : { minHeight: height, maxHeight: window.height * 0.7 };
   const safeArea = {
@@ -74,7 +78,9 @@ export const Stage = observer(function Stage(props: StageProps) {
             </ScrollView>
           ) : (
             <>
-              <Caption opened={opened} large={filling} raised={shown} />
+              {!captionsBelow && (
+                <Caption opened={opened} large={filling} place={shown ? 'raised' : 'over'} />
+              )}
               <View style={[styles.controls, !shown && styles.away]}>
                 <Controls
                   {...{ opened, video, fullscreen, onFullscreen }}
@@ -85,6 +91,7 @@ export const Stage = observer(function Stage(props: StageProps) {
             </>
           )}
         </View>
+        {captionsBelow && !panel && <Caption opened={opened} place="below" />}
       </ThemeScope>
       {choosingSpeed && <SpeedSheet onClose={() => setChoosingSpeed(false)} />}
     </View>

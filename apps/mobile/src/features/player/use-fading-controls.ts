@@ -22,17 +22,25 @@ function useScreenReader(): boolean {
   return enabled;
 }
 
-/** Controls that leave the picture a few seconds after their last use, unless `held`. */
+/**
+ * Controls that leave the picture a few seconds after their last use. While `held` they return and
+ * stay, but `hide` still works, so that a paused slide can be read.
+ */
 export function useFadingControls(held: boolean): FadingControls {
-  const pinned = useScreenReader() || held;
+  const pinned = useScreenReader();
   // Counts uses, so that each restarts the timer. Zero is hidden.
   const [uses, setUses] = useState(1);
   const wake = useCallback(() => setUses((count) => count + 1), []);
   const hide = useCallback(() => setUses(0), []);
+  const [wasHeld, setWasHeld] = useState(held);
+  if (held !== wasHeld) {
+    setWasHeld(held);
+    if (held) wake();
+  }
   useEffect(() => {
-    if (pinned || uses === 0) return;
+    if (held || uses === 0) return;
     const timer = setTimeout(hide, LINGER_MS);
     return () => clearTimeout(timer);
-  }, [pinned, uses, hide]);
+  }, [held, uses, hide]);
   return { shown: pinned || uses > 0, wake, hide };
 }
