@@ -2,3 +2,8 @@
 export function claimStorage(_onHeldElsewhere: () => void): Promise<void> {
   return Promise.resolve();
 }
+
+/** Tries again after a database would not open. */
+export function reopenStorage(open: () => Promise<void>): Promise<void> {
+  return open();
+}

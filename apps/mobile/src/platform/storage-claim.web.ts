@@ -15,6 +15,9 @@ export const claimStorage: typeof Native.claimStorage = async (onHeldElsewhere) 
   await keepSpareDatabaseFiles();
 };
 
+/** Only a new page gets a new database worker, and with it more files. */
+export const reopenStorage: typeof Native.reopenStorage = async () => location.reload();
+
 /** Answers whether the lock was granted, and then keeps it for the life of the page. */
 function holdLock(options: LockOptions): Promise<boolean> {
   return new Promise((resolve, reject) => {

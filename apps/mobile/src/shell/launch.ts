@@ -1,5 +1,6 @@
 import { SplashScreen } from 'expo-router';
 import { keepWorkingWhenClosed } from '@/platform/background';
+import { snoozeWhenClosed } from '@/platform/push';
 import { reportError } from '@/platform/report-error';
 import { startSession } from './startup';
 
@@ -7,5 +8,6 @@ import { startSession } from './startup';
 export function launch(): void {
   SplashScreen.preventAutoHideAsync().catch(reportError);
   void startSession();
+  snoozeWhenClosed(startSession).catch(reportError);
   keepWorkingWhenClosed(async () => (await startSession())?.syncInBackground()).catch(reportError);
 }

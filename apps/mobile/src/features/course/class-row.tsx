@@ -31,7 +31,7 @@ export const ClassRow = observer(function ClassRow(props: ClassRowProps): ReactE
   const facts = [
     props.withDiscipline && engine.course.disciplineById(disciplineId)?.title,
     formatMinutes(durationSec),
-    !status && exercises > 0 && plural(exercises, 'exercise'),
+    !status && !props.withDiscipline && exercises > 0 && plural(exercises, 'exercise'),
   ].filter(Boolean);
   // Voice control needs the name to begin with the row's visible words.
   const spoken = [

@@ -12,6 +12,7 @@ import {
   formatMinutes,
   Icon,
   type IconName,
+  LARGE_TEXT,
   makeStyles,
   ProgressBar,
   radius,
@@ -86,7 +87,7 @@ interface HeroProps {
 function Hero({ overline, title, caption, icon, onPress, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const roomy = useTextScale() < 1.4;
+  const roomy = useTextScale() <= LARGE_TEXT;
   return (
     <Card onPress={onPress} style={styles.hero}>
       <Text variant="caption" strong tone="onPrimary">

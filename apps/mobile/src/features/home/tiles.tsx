@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeCount } from '@/features/course';
+import { describeDue, DueRemindersSheet } from '@/features/reminders';
 import { useEngine } from '@/shell';
 import { formatBytes, formatCount, plural, space } from '@/ui';
 import { Tile } from './tile';
@@ -13,6 +14,7 @@ export function Tiles(): ReactElement {
       <ProgressTile />
       <DownloadsTile />
       <ReviewTile />
+      <RemindersTile />
     </View>
   );
 }
@@ -51,10 +53,27 @@ const ReviewTile = observer(function ReviewTile(): ReactElement {
     <Tile
       icon="repeat"
       tint={dueCount > 0 ? 'due' : 'brand'}
-      title={dueCount > 0 ? `${formatCount(dueCount)} to review` : 'Review'}
+      title={`${formatCount(dueCount)} to review`}
       caption={dueCount > 0 ? 'Due today' : 'Nothing due'}
       onPress={() => router.navigate('/review')}
     />
+  );
+});
+
+const RemindersTile = observer(function RemindersTile(): ReactElement {
+  const { due } = useEngine().reminders;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tile
+        icon="notifications"
+        tint={due.length > 0 ? 'due' : 'brand'}
+        title={plural(due.length, 'reminder')}
+        caption={describeDue(due)}
+        onPress={() => setOpen(true)}
+      />
+      <DueRemindersSheet visible={open} onClose={() => setOpen(false)} />
+    </>
   );
 });
 

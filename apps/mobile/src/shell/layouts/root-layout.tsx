@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { reopenStorage } from '@/platform/storage-claim';
 import { SessionContext } from '../contexts';
 import { type Startup, startup } from '../startup';
 import { AppFrame } from './app-frame';
@@ -25,9 +26,9 @@ function contentFor(current: Startup): ReactElement | null {
     return (
       <FaultScreen
         title="Couldn't open your saved work"
-        advice="Nothing was deleted. Free some space on this device, then try again."
+        advice="Nothing was deleted. Try again, and free some space on this device if it still fails."
         error={state.error}
-        retry={() => session.start()}
+        retry={() => reopenStorage(() => session.start())}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { SWRConfig } from 'swr';
+import { ReminderHost } from '@/features/reminders';
 import { EngineContext, useSession } from '../contexts';
 import { PlainStack } from './plain-stack';
 
@@ -13,6 +14,7 @@ export const StudentLayout = observer(function StudentLayout(): ReactElement | n
   return (
     <EngineContext key={engine.storageKey} value={engine}>
       <SWRConfig value={OWN_CACHE}>
+        <ReminderHost />
         <PlainStack />
       </SWRConfig>
     </EngineContext>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../theme/text-size';
-import { space } from '../theme/tokens';
+import { LARGE_TEXT, space } from '../theme/tokens';
 import { Text } from './text';
 
 export interface ScreenTitleProps {
@@ -16,7 +16,7 @@ export interface ScreenTitleProps {
 
 export function ScreenTitle({ title, overline, caption, actions }: ScreenTitleProps): ReactElement {
   // Twice the display size would break single words across lines on a phone.
-  const variant = useTextScale() > 1.4 ? 'title' : 'display';
+  const variant = useTextScale() > LARGE_TEXT ? 'title' : 'display';
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/tokens';
+import { useTextScale } from '../theme/text-size';
+import { LARGE_TEXT, space } from '../theme/tokens';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Text, type Tone } from './text';
@@ -27,11 +28,14 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, caption, status, leading, trailing, onPress } = props;
+  // Large text needs the row's whole width, or long words break in the middle.
+  const stacked = useTextScale() > LARGE_TEXT && Boolean(leading);
   const bodyStyle = [styles.body, Boolean(trailing) && styles.beforeTrailing];
   const body = (
     <>
-      {leading}
+      {!stacked && leading}
       <View style={styles.words}>
+        {stacked && <View style={styles.above}>{leading}</View>}
         <Text variant="heading" numberOfLines={props.titleLines}>
           {title}
         </Text>
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   },
   beforeTrailing: { paddingRight: 0 },
   words: { flex: 1 },
+  above: { alignSelf: 'flex-start', marginBottom: space.xs },
   extra: { marginTop: 6 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, paddingLeft: space.xs },
 });
