@@ -1,5 +1,5 @@
 export { accessibilityViolations, clippedText } from './accessibility';
 export { hang, startCollege, WEB_DIR } from './college';
 export { openPhone, Phone, type PhoneOptions } from './phone';
-export { msToPaint, scrollThrough, slowCpu } from './probes';
+export { msToLaunch, msToPaint, scrollThrough, slowCpu } from './probes';
 export { videoOf } from './video';

@@ -54,6 +54,8 @@ export class Phone {
 
   /** Launches the app at a path, and waits until it has drawn something. */
   async open(path = '/'): Promise<Page> {
+    // A page that loads while the service worker takes over is left without it.
+    await this.installed();
     await this.page.goto(path);
     await this.page.locator('#root [dir]').first().waitFor({ state: 'attached' });
     return this.page;

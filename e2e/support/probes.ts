@@ -6,6 +6,37 @@ export async function slowCpu(phone: Phone, rate = 4): Promise<void> {
   await phone.cdp.send('Emulation.setCPUThrottlingRate', { rate });
 }
 
+/** Runs in the page: gives the page's time once a frame that shows `text` has been painted. */
+function paintedAt(text: string): Promise<number> {
+  const isShown = (): boolean => {
+    const texts = document.createTreeWalker(document, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const { nodeValue, parentElement } = texts.currentNode;
+      if (!nodeValue?.includes(text) || !parentElement) continue;
+      if (parentElement.closest('[aria-hidden="true"]')) continue;
+      if (parentElement.checkVisibility({ opacityProperty: true })) return true;
+    }
+    return false;
+  };
+  if (isShown()) throw new Error(`"${text}" is already on the screen.`);
+
+  const giveUpAt = performance.now() + 60_000;
+  return new Promise((resolve, reject) => {
+    const check = (): void => {
+      if (performance.now() > giveUpAt) return reject(new Error(`"${text}" never appeared.`));
+      if (!isShown()) return void requestAnimationFrame(check);
+      // A message posted from an animation frame arrives once that frame is painted.
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => resolve(performance.now());
+      port2.postMessage(null);
+    };
+    requestAnimationFrame(check);
+  });
+}
+
+const watchFor = (text: string): string =>
+  `void (globalThis.painted = (${paintedAt.toString()})(${JSON.stringify(text)}))`;
+
 /**
  * The milliseconds from the last tap or key of `act` until a frame is painted that shows `text`,
  * which must not be visible before. The page times itself, so the driver's delays do not count.
@@ -15,41 +46,24 @@ export async function msToPaint(
   text: string,
   act: () => Promise<unknown>,
 ): Promise<number> {
-  const probe = await page.evaluateHandle((wanted) => {
-    const isShown = (): boolean => {
-      const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-      while (texts.nextNode()) {
-        const { nodeValue, parentElement } = texts.currentNode;
-        if (!nodeValue?.includes(wanted) || !parentElement) continue;
-        const visible = parentElement.checkVisibility({ opacityProperty: true });
-        if (visible && !parentElement.closest('[aria-hidden="true"]')) return true;
-      }
-      return false;
-    };
-    if (isShown()) throw new Error(`"${wanted}" is already on the screen.`);
-
-    let inputAt = Number.NaN;
-    const listening = new AbortController();
-    for (const type of ['pointerup', 'keydown', 'beforeinput']) {
-      const options = { capture: true, signal: listening.signal };
-      addEventListener(type, (event) => (inputAt = event.timeStamp), options);
-    }
-    const painted = new Promise<number>((resolve, reject) => {
-      const giveUpAt = performance.now() + 60_000;
-      const check = (): void => {
-        if (performance.now() > giveUpAt) return reject(new Error(`"${wanted}" never appeared.`));
-        if (!isShown()) return void requestAnimationFrame(check);
-        // A message posted from an animation frame arrives once that frame is painted.
-        const { port1, port2 } = new MessageChannel();
-        port1.onmessage = () => resolve(performance.now() - inputAt);
-        port2.postMessage(null);
-      };
-      requestAnimationFrame(check);
-    });
-    return { painted: painted.finally(() => listening.abort()) };
-  }, text);
+  await page.evaluate(() => {
+    if ('inputAt' in globalThis) return;
+    Object.assign(globalThis, { inputAt: Number.NaN });
+    const note = (event: Event) => Object.assign(globalThis, { inputAt: event.timeStamp });
+    for (const type of ['pointerup', 'keydown', 'beforeinput']) addEventListener(type, note, true);
+  });
+  await page.evaluate(watchFor(text));
   await act();
-  return probe.evaluate(({ painted }) => painted);
+  return page.evaluate('painted.then((at) => at - inputAt)');
+}
+
+/** Kills the app, then gives the milliseconds from a new launch on a slow CPU until `text` shows. */
+export async function msToLaunch(phone: Phone, text: string): Promise<number> {
+  await phone.kill();
+  await slowCpu(phone);
+  await phone.page.addInitScript(watchFor(text));
+  await phone.page.goto('/');
+  return phone.page.evaluate('painted');
 }
 
 /**
