@@ -1,6 +1,6 @@
-import type { Level } from '@lectern/domain';
+import { compareText, type Level } from '@lectern/domain';
 import { makeObservable, observableRef, runInAction } from 'mobx';
-import { forEachInSlices, plainText, SearchIndex } from '../search';
+import { forEachInSlices, nextSlice, plainText, SearchIndex } from '../search';
 import { sortKeyOf, type ListedCourse } from './read-answer';
 
 export interface Area {
@@ -44,12 +44,14 @@ export class Listing {
       area,
       key: sortKeyOf(area.name),
     }))
-      .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+      .sort((a, b) => compareText(a.key, b.key))
       .map(({ area }) => area);
     return listing;
   }
 
   async prepareSearch(signal?: AbortSignal): Promise<void> {
+    // The list is drawn first.
+    await nextSlice(signal);
     const index = await SearchIndex.build(this.courses, fieldsOf, signal);
     runInAction(() => (this.index = index));
   }
@@ -68,13 +70,18 @@ export class Listing {
       .split(' ')
       .filter((word) => word.length >= SUBJECT_LETTERS)
       .map((word) => word.slice(0, STEM_LETTERS));
-    const byShared: ListedCourse[][] = [];
+    const sharing: { other: ListedCourse; shared: number }[] = [];
+    const rest: ListedCourse[] = [];
     for (const other of this.coursesIn(course.area)) {
       if (other.level !== level || other.id === course.id) continue;
       const shared = stems.filter((stem) => other.sortKey.includes(stem)).length;
-      (byShared[shared] ??= []).push(other);
+      if (shared > 0) sharing.push({ other, shared });
+      else rest.push(other);
     }
-    return byShared.reverse().flat();
+    return sharing
+      .sort((a, b) => b.shared - a.shared || a.other.title.length - b.other.title.length)
+      .map(({ other }) => other)
+      .concat(rest);
   }
 
   private add(course: ListedCourse): void {

@@ -1,5 +1,5 @@
 import { routes, type CatalogueCourse } from '@lectern/domain';
-import { AbandonedError, forEachInSlices, plainText, sortInSlices } from '../search';
+import { AbandonedError, forEachInSlices, nextSlice, plainText, sortInSlices } from '../search';
 
 export interface ListedCourse extends CatalogueCourse {
   /** The title without case or accents, and with numbers padded so that 2 comes before 10. */
@@ -42,6 +42,8 @@ export async function readAnswer(
       courses.push({ ...course, sortKey: sortKeyOf(course.title) });
     }
   };
+  // Receiving the text has already used up this slice.
+  await nextSlice(signal);
   try {
     await forEachInSlices(piecesOf(text), read, signal);
   } catch (error) {

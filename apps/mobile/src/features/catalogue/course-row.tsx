@@ -6,6 +6,8 @@ import { Marked } from '@/features/search';
 import { Badge, formatLevel, IconTile, ListRow, plural, Text, useTextScale } from '@/ui';
 import { subjectIcon } from './subject-icon';
 
+const NO_BREAK = '\u00a0';
+
 interface CourseRowProps {
   course: ListedCourse;
   own: boolean;
@@ -34,7 +36,7 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps): ReactEl
         <>
           {`${formatLevel(course.level)} · `}
           <Marked text={course.area} marks={marks} />
-          {disciplines > 0 && ` · ${plural(disciplines, 'discipline')}`}
+          {disciplines > 0 && ` · ${plural(disciplines, 'discipline').replace(' ', NO_BREAK)}`}
         </>
       }
       leading={roomy && <IconTile icon={subjectIcon(course)} />}

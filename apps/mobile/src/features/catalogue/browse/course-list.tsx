@@ -2,19 +2,19 @@ import { browse, type ListedCourse, type Listing } from '@lectern/offline/catalo
 import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useEngine } from '@/shell';
 import { List, type ListHandle } from '@/ui';
 import { CourseRow } from '../course-row';
 import { queryStringOf } from '../filter-link';
+import { keyByPlace } from '../key-by-place';
 import { FilterControls } from './filter-controls';
 import { ListingNotice } from './listing-notice';
 import { NoCourses } from './no-courses';
 import type { FilterState } from './use-filters';
 
-/** By place, so that a keystroke refills the rows on screen and mounts none. */
-const keyOf = (_: ListedCourse, place: number): string => String(place);
+const DRAW_AHEAD = 250;
 
 export const CourseList = observer(function CourseList(
   props: FilterState & { listing: Listing },
@@ -29,7 +29,12 @@ export const CourseList = observer(function CourseList(
   ).get();
 
   const view = queryStringOf(filters);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  useLayoutEffect(() => {
+    if (!list.current?.getAbsoluteLastScrollOffset()) return;
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
+  // Rows beyond the screen would treble the cost of a keystroke, so they wait for a scroll.
+  const [scrolledView, setScrolledView] = useState<string | null>(null);
 
   const open = useCallback(
     (courseId: string) => {
@@ -39,12 +44,22 @@ export const CourseList = observer(function CourseList(
     [settle],
   );
 
+  const { marks } = browsed;
+  const renderCourse = useCallback(
+    (course: ListedCourse) => (
+      <CourseRow {...{ course, marks }} own={course.id === ownId} onOpen={open} />
+    ),
+    [marks, ownId, open],
+  );
+
   return (
     <List
       ref={list}
       testID="courses"
       data={browsed.courses}
-      keyExtractor={keyOf}
+      keyExtractor={keyByPlace}
+      drawDistance={scrolledView === view ? DRAW_AHEAD : 0}
+      onScroll={() => setScrolledView(view)}
       // On the web any scroll would end the typing, even the one back to the top.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       header={
@@ -54,9 +69,7 @@ export const CourseList = observer(function CourseList(
         </>
       }
       empty={<NoCourses {...{ filters, browsed }} onChange={change} />}
-      renderItem={(course) => (
-        <CourseRow course={course} own={course.id === ownId} marks={browsed.marks} onOpen={open} />
-      )}
+      renderItem={renderCourse}
     />
   );
 });

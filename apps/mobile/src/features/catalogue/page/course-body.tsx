@@ -7,6 +7,7 @@ import { useEngine } from '@/shell';
 import { Button, List, plural, SectionTitle } from '@/ui';
 import { CourseRow } from '../course-row';
 import { queryStringOf } from '../filter-link';
+import { keyByPlace } from '../key-by-place';
 import { Access } from './access';
 import { CourseIntro } from './course-intro';
 import { type RelatedLine, relatedLines } from './related';
@@ -18,6 +19,8 @@ interface CourseBodyProps {
   /** Says why the syllabus is short of its classes. */
   notice: ReactNode;
 }
+
+const DRAW_AHEAD = 100;
 
 const openCourse = (courseId: string): void => router.push(`/catalogue/${courseId}`);
 
@@ -54,8 +57,8 @@ export const CourseBody = observer(function CourseBody(props: CourseBodyProps): 
   return (
     <List
       data={[...syllabus, ...related]}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
+      keyExtractor={keyByPlace}
+      drawDistance={DRAW_AHEAD}
       header={
         <>
           <CourseIntro course={course} own={course.id === ownId} />

@@ -6,9 +6,9 @@ const SHOWN_PER_LEVEL = 3;
 const LEVELS: Level[] = ['postgraduate', 'undergraduate'];
 
 export type RelatedLine =
-  | { kind: 'heading'; key: string; text: string }
-  | { kind: 'course'; key: string; course: ListedCourse }
-  | { kind: 'whole-area'; key: string; area: string; count: number };
+  | { kind: 'heading'; text: string }
+  | { kind: 'course'; course: ListedCourse }
+  | { kind: 'whole-area'; area: string; count: number };
 
 /** The closest courses of the same area at each level, and a way to the rest. */
 export function relatedLines(course: CatalogueCourse, listing: Listing): RelatedLine[] {
@@ -16,11 +16,11 @@ export function relatedLines(course: CatalogueCourse, listing: Listing): Related
     const related = listing.relatedTo(course, level).slice(0, SHOWN_PER_LEVEL);
     if (related.length === 0) return [];
     return [
-      { kind: 'heading', key: level, text: `Related ${level} courses` },
-      ...related.map((other) => ({ kind: 'course' as const, key: other.id, course: other })),
+      { kind: 'heading', text: `Related ${level} courses` },
+      ...related.map((other) => ({ kind: 'course' as const, course: other })),
     ];
   });
   if (lines.length === 0) return [];
   const count = listing.coursesIn(course.area).length;
-  return [...lines, { kind: 'whole-area', key: 'area', area: course.area, count }];
+  return [...lines, { kind: 'whole-area', area: course.area, count }];
 }

@@ -18,9 +18,9 @@ import {
 
 export type SyllabusLine =
   /** All that the list knows of a discipline, until the course's outline has come. */
-  | { kind: 'title'; key: string; order: number; title: string }
-  | { kind: 'discipline'; key: string; discipline: Discipline; unfolded: boolean }
-  | { kind: 'class'; key: string; outline: ClassOutline };
+  | { kind: 'title'; order: number; title: string }
+  | { kind: 'discipline'; discipline: Discipline; unfolded: boolean }
+  | { kind: 'class'; outline: ClassOutline };
 
 export function syllabusLines(
   course: CatalogueCourse,
@@ -30,7 +30,6 @@ export function syllabusLines(
   if (!outline) {
     return course.disciplineTitles.map((title, at) => ({
       kind: 'title',
-      key: `title ${at}`,
       order: at + 1,
       title,
     }));
@@ -39,8 +38,8 @@ export function syllabusLines(
     const unfolded = unfoldedIds.includes(discipline.id);
     const classes = unfolded ? discipline.classes : [];
     return [
-      { kind: 'discipline', key: discipline.id, discipline, unfolded },
-      ...classes.map((outline) => ({ kind: 'class' as const, key: outline.id, outline })),
+      { kind: 'discipline', discipline, unfolded },
+      ...classes.map((outline) => ({ kind: 'class' as const, outline })),
     ];
   });
 }
