@@ -1,8 +1,10 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** One line with single spaces, in the Unicode form that makes equal words compare equal. */
 export function tidyLine(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize('NFC');
 }

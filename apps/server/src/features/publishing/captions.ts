@@ -38,7 +38,7 @@ export async function readCaptions(file: string): Promise<Cue[]> {
   const type = text.trimStart().startsWith('WEBVTT') ? 'vtt' : 'srt';
   const lines = text.split('\n').map((line) => line.trim());
   if (!lines.some((line) => TIMING.test(line))) {
-    if (type === 'vtt') throw new FileProblem('It holds no captions.');
+    if (type === 'vtt' || text.trim() === '') throw new FileProblem('It holds no captions.');
     const looksLike = SBV_TIMING.test(text) ? " It looks like YouTube's SBV format." : '';
     throw new FileProblem(`It is neither WebVTT nor SRT.${looksLike} Export it as one of those.`);
   }

@@ -56,6 +56,9 @@ function readRow(line: string, place: Place, findings: Findings): CatalogueRow |
     return undefined;
   }
   const { key, title, level, area, description } = checked.value;
+  if (/<\/[a-z]+>/i.test(title + description)) {
+    findings.warn(place, 'The row holds HTML tags. Students will see them as written.');
+  }
   return { key: key ?? JSON.stringify([level, area, title]), title, level, area, description };
 }
 
@@ -67,6 +70,9 @@ export class Catalogue {
   async read(file: string, findings: Findings): Promise<void> {
     const text = await readText(file, publishLimits.catalogueBytes);
     if (text.trim() === '') throw new FileProblem('It lists no courses.');
+    if (text.trimStart().startsWith('[')) {
+      throw new FileProblem('It is a JSON array. Write one object a line, with no commas between.');
+    }
     text.split('\n').forEach((rawLine, index) => {
       const line = rawLine.trim();
       const place = { file, line: index + 1 };

@@ -7,6 +7,7 @@ import {
   LineCounter,
   parseDocument,
   visit,
+  type YAMLError,
 } from 'yaml';
 import { FileProblem, type Findings, type Place } from '../../input/findings';
 import { readText } from '../../input/read-file';
@@ -69,6 +70,15 @@ function findSwallowedText(
   }
 }
 
+function explainSyntax({ code, message, pos }: YAMLError, text: string): string {
+  if (code === 'MULTIPLE_DOCS') return 'The file holds more than one YAML document.';
+  const cause = `This is not valid YAML. ${message}.`;
+  if (/INDENT|DUPLICATE/.test(code)) return cause;
+  return text.slice(...pos).includes('\u00A0')
+    ? `${cause} Retype the no-break spaces here as ordinary spaces.`
+    : `${cause} Text that holds ": " or starts with a symbol needs quotes.`;
+}
+
 function toData(document: Document): unknown {
   try {
     return document.toJS();
@@ -97,12 +107,8 @@ export async function readCourseFile(
 
   // Later syntax errors mostly follow from the first, and would only bury it.
   const faults = document.errors.length > 0 ? document.errors.slice(0, 1) : document.warnings;
-  for (const { pos, message, code } of faults) {
-    const cause = code === 'MULTIPLE_DOCS' ? 'The file holds more than one document' : message;
-    const hint = /INDENT|DUPLICATE|MULTIPLE_DOCS/.test(code)
-      ? ''
-      : ' Text that holds ": " or starts with a symbol needs quotes.';
-    findings.problem(placeAt(pos[0]), `This is not valid YAML. ${cause}.${hint}`);
+  for (const fault of faults) {
+    findings.problem(placeAt(fault.pos[0]), explainSyntax(fault, text));
   }
   if (faults.length > 0) return undefined;
 

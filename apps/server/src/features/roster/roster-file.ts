@@ -96,6 +96,11 @@ function readRecords(lines: string[], header: Header): { cells: string[]; line: 
   return records;
 }
 
+function passwordFault(password: string): string | undefined {
+  if (/\p{Cc}/u.test(password)) return 'It holds a character that cannot be typed.';
+  return newPasswordSchema.safeParse(password).error?.issues[0]?.message;
+}
+
 function readRow(
   cells: string[],
   header: Header,
@@ -113,16 +118,17 @@ function readRow(
   const name = tidyLine(cell('name'));
   const courseKey = tidyLine(cell('course'));
   const password = cell('password');
-  const passwordFault = password && newPasswordSchema.safeParse(password).error?.issues[0]?.message;
 
-  const faults = [
-    !email.success &&
-      (address ? `${quote(address)} is not an e-mail address.` : '"email" is empty.'),
-    name === '' && '"name" is empty.',
-    name.length > MAX_NAME_CHARACTERS && `"name" is over ${MAX_NAME_CHARACTERS} characters long.`,
-    courseKey === '' && '"course" is empty.',
-    passwordFault && `"password" cannot be used. ${passwordFault}`,
-  ].filter((fault) => typeof fault === 'string' && fault !== '') as string[];
+  const faults: string[] = [];
+  for (const column of REQUIRED) {
+    if (tidyLine(cell(column)) === '') faults.push(`"${column}" is empty.`);
+  }
+  if (address !== '' && !email.success) faults.push(`${quote(address)} is not an e-mail address.`);
+  if (name.length > MAX_NAME_CHARACTERS) {
+    faults.push(`"name" is over ${MAX_NAME_CHARACTERS} characters long.`);
+  }
+  const weakness = password === '' ? undefined : passwordFault(password);
+  if (weakness) faults.push(`"password" cannot be used. ${weakness}`);
   faults.forEach(report);
   if (!email.success || faults.length > 0) return undefined;
   return { email: email.data, name, courseKey, ...(password && { password }) };
@@ -131,6 +137,7 @@ function readRow(
 /** Reads a roster as spreadsheets save it: one row a student, with exact repeats merged. */
 export async function readRoster(file: string, findings: Findings): Promise<RosterRow[]> {
   const lines = (await readText(file, MAX_BYTES)).split('\n');
+  if (lines.every((line) => line.trim() === '')) throw new FileProblem('It lists no students.');
   const header = findHeader(lines);
   const unused = header.cells.filter((cell, at) => cell !== '' && !header.columns[at]);
   if (unused.length > 0) {

@@ -4,13 +4,7 @@ import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { AdminError } from '../../../admin/error';
 import { FileProblem } from '../../../input/findings';
-import {
-  MAX_LONG_SIDE,
-  MAX_SHORT_SIDE,
-  MIN_SECONDS,
-  pictureFault,
-  soundFault,
-} from './phone-format';
+import { MAX_LONG_SIDE, MAX_SHORT_SIDE, MIN_SECONDS, pictureFault } from './phone-format';
 
 export class FfmpegMissing extends Error {}
 
@@ -71,7 +65,7 @@ async function run(
   for (const signal of STOP_SIGNALS) process.on(signal, stop);
   const [status] = await once(child, 'close')
     .catch((error: NodeJS.ErrnoException) => {
-      throw error.code === 'ENOENT' ? new FfmpegMissing(program) : error;
+      throw error.code === 'ENOENT' ? new FfmpegMissing() : error;
     })
     .finally(() => STOP_SIGNALS.forEach((signal) => process.off(signal, stop)));
   if (child.killed) throw new AdminError('Stopped. Nothing was published.');
@@ -111,9 +105,8 @@ function canCopyPicture(stream: Stream, seconds: number | undefined): boolean {
   return pictureFault(picture, seconds) === undefined;
 }
 
-function canCopySound({ codec_name, profile, channels }: Stream): boolean {
-  const isPlainAac = codec_name === 'aac' && /^(LC|HE-AAC(v2)?)$/.test(profile);
-  return soundFault({ isPlainAac, channels }) === undefined;
+function canCopySound({ codec_name, profile }: Stream): boolean {
+  return codec_name === 'aac' && /^(LC|HE-AAC(v2)?)$/.test(profile);
 }
 
 /** The least work that gives a file phones play. */

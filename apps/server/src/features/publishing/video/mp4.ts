@@ -1,7 +1,7 @@
 import { type FileHandle, open } from 'node:fs/promises';
 import { createFile, type ISOFile, Log, MP4BoxBuffer, VisualSampleEntry } from 'mp4box';
 import { FileProblem } from '../../../input/findings';
-import { pictureFault, soundFault } from './phone-format';
+import { pictureFault } from './phone-format';
 
 export type Mp4Verdict = { kind: 'ready'; seconds: number } | { kind: 'unfit'; reason: string };
 
@@ -63,8 +63,7 @@ function trackFault(track: Track, seconds: number): string | undefined {
   const [entry, ...others] = track.mdia.minf.stbl.stsd.entries;
   if (!entry || others.length > 0) return 'its format changes part-way';
   if (!(entry instanceof VisualSampleEntry)) {
-    const isPlainAac = /^mp4a\.40\.(2|5|29)$/.test(entry.getCodec());
-    return soundFault({ isPlainAac, channels: entry.getChannelCount() });
+    return /^mp4a\.40\.(2|5|29)$/.test(entry.getCodec()) ? undefined : 'its sound is not AAC';
   }
   const [a, b, , c, d] = track.tkhd.matrix;
   const picture = {
@@ -80,14 +79,17 @@ function trackFault(track: Track, seconds: number): string | undefined {
 function judgeMovie(movie: Movie | undefined): Mp4Verdict {
   if (!movie) return unfit('its index cannot be read');
   if (movie.mvex) return unfit('it is stored in fragments');
-  const kinds = movie.traks.map((track) => track.mdia.hdlr.handler).sort();
-  if (!['vide', 'soun,vide'].includes(kinds.join())) {
-    return unfit('it does not hold just one picture track and one sound track');
-  }
   const seconds = movie.mvhd.duration / movie.mvhd.timescale;
   if (!Number.isFinite(seconds)) return unfit('its index gives no length');
-  const reason = movie.traks.map((track) => trackFault(track, seconds)).find(Boolean);
-  return reason ? unfit(reason) : { kind: 'ready', seconds };
+
+  const kindOf = (track: Track): string => track.mdia.hdlr.handler;
+  const played = movie.traks.filter((track) => ['vide', 'soun'].includes(kindOf(track)));
+  const reason = played.map((track) => trackFault(track, seconds)).find(Boolean);
+  if (reason) return unfit(reason);
+  const kinds = movie.traks.map(kindOf).sort();
+  if (!kinds.includes('vide')) return unfit('it shows no picture');
+  if (!['vide', 'soun,vide'].includes(kinds.join())) return unfit('it has extra tracks');
+  return { kind: 'ready', seconds };
 }
 
 function unfit(reason: string): Mp4Verdict {
@@ -99,6 +101,8 @@ async function judge(file: FileHandle): Promise<Mp4Verdict> {
   const index = boxes.find(({ type }) => type === 'moov');
   const media = boxes.find(({ type }) => type === 'mdat');
   if (boxes[0]?.type !== 'ftyp') return unfit('it is not an MP4 file');
+  if ((await readAt(file, 8, 4)).toString('latin1') === 'qt  ')
+    return unfit('it is a QuickTime file');
   if (!index || index.size > MAX_READ_BYTES) return unfit('its index cannot be read');
   if (!media) throw new FileProblem('The file is cut short. Copy or export it again.');
 
@@ -111,9 +115,6 @@ async function judge(file: FileHandle): Promise<Mp4Verdict> {
   }
   if (verdict.kind === 'unfit') return verdict;
   if (media.start < index.start) return unfit('its index is at the end, so it would start slowly');
-  if ((await readAt(file, 8, 4)).toString('latin1') === 'qt  ') {
-    return unfit('it is a QuickTime file');
-  }
 
   for (const box of [index, ...boxes.filter(({ type }) => METADATA_BOXES.has(type))]) {
     const size = Math.min(box.size, MAX_READ_BYTES);

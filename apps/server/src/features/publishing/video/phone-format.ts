@@ -8,11 +8,6 @@ export interface Picture {
   isRotated: boolean;
 }
 
-export interface Sound {
-  isPlainAac: boolean;
-  channels: number;
-}
-
 /** Low-cost Android phones decode nothing larger than full HD. */
 export const MAX_LONG_SIDE = 1920;
 export const MAX_SHORT_SIDE = 1080;
@@ -31,13 +26,6 @@ export function pictureFault(picture: Picture, seconds: number | undefined): str
   if (picture.isRotated) return 'it is stored rotated';
   if (seconds !== undefined && seconds < MIN_SECONDS) return 'it is shorter than a second';
   return undefined;
-}
-
-/** Why the sound must be encoded again, or undefined when it can be kept. */
-export function soundFault(sound: Sound): string | undefined {
-  return sound.isPlainAac && sound.channels <= 2
-    ? undefined
-    : 'its sound is not mono or stereo AAC';
 }
 
 /**

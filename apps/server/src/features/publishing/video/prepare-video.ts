@@ -81,8 +81,8 @@ function withFfmpeg<Result>(reason: string, work: Promise<Result>): Promise<Resu
   return work.catch((error: unknown) => {
     if (!(error instanceof FfmpegMissing)) throw error;
     throw new FileProblem(
-      `It needs ffmpeg, because ${reason}, but ${error.message} is not installed. ` +
-        'Install ffmpeg, or export the video as an H.264/AAC MP4 with "fast start".',
+      `It must be converted, because ${reason}, but ffmpeg (with ffprobe) is not installed. ` +
+        'Install it, or export the video as an H.264/AAC MP4 with "fast start".',
     );
   });
 }
