@@ -13,6 +13,8 @@ export interface HtmlViewProps {
 const OUTSIDE_LINK = /^(https?|mailto):/i;
 // Any address outside this list would go straight to the system, past the handler below.
 const EVERY_ORIGIN = ['*'];
+// iOS would turn long numbers into telephone links.
+const NO_DETECTORS: ['none'] = ['none'];
 
 /** Shows a page with scripts off, filling its parent. Links open outside the app. */
 export function HtmlView({ page, label, onLinkFailed }: HtmlViewProps): ReactElement {
@@ -46,7 +48,7 @@ export function HtmlView({ page, label, onLinkFailed }: HtmlViewProps): ReactEle
       onContentProcessDidTerminate={restart}
       // The page already follows the text size, which Android would apply a second time.
       textZoom={100}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       allowsLinkPreview={false}
       nestedScrollEnabled
     />
