@@ -10,6 +10,7 @@ const UNCOMPILED = [
   '@react-native',
   'expo',
   '@expo',
+  '@fontsource',
   '@shopify/flash-list',
   '@open-spaced-repetition',
   'mobx',
