@@ -8,13 +8,13 @@ import {
   type ObjectiveQuestion,
 } from '@lectern/domain';
 import { computed, computedStruct, makeObservable } from 'mobx';
-import type { Core, Feature } from '../core';
+import type { Core } from '../core';
 import type { Batch } from '../storage/database';
 import type { RecordSet } from '../sync/record-set';
 import { answerRecords, type QueuedAnswer } from './answer-records';
 
 /** The student's answers to objective questions. */
-export class Answers implements Feature {
+export class Answers {
   /** Adds to the batch that stores an answer, so that both commit or neither does. */
   onAnswer: (batch: Batch, questionId: string, correct: boolean) => void = () => undefined;
   private readonly records: RecordSet<ObjectiveAnswer, QueuedAnswer>;
@@ -48,8 +48,6 @@ export class Answers implements Feature {
   get unsyncedCount(): number {
     return this.all.filter((answer) => !answer.synced).length;
   }
-
-  async load(): Promise<void> {}
 
   /** How often the question was answered wrongly. */
   missesOf(questionId: string): number {

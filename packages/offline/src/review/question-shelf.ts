@@ -67,6 +67,10 @@ export class QuestionShelf {
       batch,
       newer.map((question) => [question.id, { question, version }]),
     );
+    for (const { id } of questions) {
+      const withdrawal = this.withdrawals.get(id);
+      if (withdrawal && version >= withdrawal.version) this.withdrawals.remove(batch, id);
+    }
   }
 
   /** Fetches the text of items that came from another device, or whose class has changed. */

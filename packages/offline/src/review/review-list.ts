@@ -33,7 +33,7 @@ export class ReviewList implements Feature {
   constructor(
     private readonly core: Core,
     answers: Answers,
-    readonly downloads: Downloads,
+    private readonly downloads: Downloads,
   ) {
     const { account, api, course, queue } = core;
     this.records = queue.register(reviewRecords(account.student.id, api, course));
@@ -82,7 +82,7 @@ export class ReviewList implements Feature {
   /** A question opens once its text is here; a class needs a connection or a download. */
   canOpen({ subject }: ReviewEntry): boolean {
     if (subject.kind !== 'class') return subject.kind === 'question';
-    return !this.core.device.offline;
+    return !this.core.device.offline || this.downloads.playsOffline(subject.outline.id);
   }
 
   load(): Promise<void> {
@@ -127,9 +127,9 @@ export class ReviewList implements Feature {
     });
   }
 
-  /** Records a review without an answer. One that was not `recalled` comes back tomorrow. */
-  markReviewed(ref: ReviewRef, recalled = true): Promise<void> {
-    return this.core.database.commit((batch) => this.writeReview(batch, ref, recalled));
+  /** Records a review without an answer. */
+  markReviewed(ref: ReviewRef): Promise<void> {
+    return this.core.database.commit((batch) => this.writeReview(batch, ref, true));
   }
 
   /** An empty text clears the note. */
