@@ -54,9 +54,9 @@ describe('due days', () => {
     expect(dueAfter([...LEARNED, [100, true]])).toBeGreaterThan(250);
   });
 
-  test('after any history, a recall leaves it no sooner due and a miss makes it due next day', () => {
+  test('after any history, a recall leaves it no sooner due and a miss makes it due next day', async () => {
     const steps = fc.array(fc.tuple(fc.nat(400), fc.boolean()), { maxLength: 30 });
-    fc.assert(
+    await fc.assert(
       fc.property(steps, fc.nat(400), (gaps, lastGap) => {
         let day = 0;
         const history = gaps.map(([gap, recalled]): [number, boolean] => [(day += gap), recalled]);

@@ -1,3 +1,5 @@
+export { CodeLine } from './code-line';
+export { PreviewRow } from './preview-row';
 export { QuestionStep } from './question-step';
 export { QuizScreen } from './quiz-screen';
 export { StepScreen, type StepFrame } from './step-screen';

@@ -10,6 +10,8 @@ import { NOT_SAVED, useSave } from './use-save';
 
 /** How much of the options stays in view above the explanation. */
 const OPTIONS_IN_VIEW = 220;
+/** A longer stem is tiring to read in the weight of a heading. */
+const SHORT_STEM = 200;
 
 interface QuestionStepProps {
   question: ObjectiveQuestion;
@@ -28,14 +30,17 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const [correct, setCorrect] = useState<boolean | null>(null);
   const scroller = useRef<StepScroller>(null);
+  const stored = useRef(false);
   const revealed = useRef(false);
 
   const verdictOf = (right: boolean): string =>
     right ? 'Correct' : `Wrong. The answer is ${letterOf(question.correctIndex)}.`;
 
   const submit = async (): Promise<void> => {
-    if (chosenIndex === null) return;
+    // A second tap can arrive before the screen has replaced the button.
+    if (chosenIndex === null || stored.current) return;
     const right = await answers.submit(question, chosenIndex);
+    stored.current = true;
     // Another option may have been tapped while this one was being stored.
     setChosenIndex(chosenIndex);
     setCorrect(right);
@@ -65,7 +70,10 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
   return (
     <StepScreen frame={frame} footer={footer} scroller={scroller}>
       <Card testID="stem">
-        <QuestionText text={question.stem} variant="heading" />
+        <QuestionText
+          text={question.stem}
+          variant={question.stem.length > SHORT_STEM ? 'body' : 'heading'}
+        />
       </Card>
       <View role="radiogroup" aria-label="Options" style={styles.options}>
         {question.options.map((text, index) => (

@@ -2,7 +2,8 @@ import { type ClassContent, percentOf } from '@lectern/domain';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { useEngine } from '@/shell';
-import { Banner, Button, Card, IconTile, ListRow, plural, ProgressBar, Screen, Text } from '@/ui';
+import { Banner, Button, Card, IconTile, plural, ProgressBar, Screen, Text } from '@/ui';
+import { PreviewRow } from './preview-row';
 import { previewOf } from './text-blocks';
 import { NOT_SAVED, useSave } from './use-save';
 
@@ -55,10 +56,9 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
         )}
       </Card>
       {content.questions.map(({ id, stem }, index) => (
-        <ListRow
+        <PreviewRow
           key={id}
-          title={previewOf(stem).title}
-          titleLines={2}
+          preview={previewOf(stem)}
           leading={<IconTile text={index + 1} tint={grades[index] ? 'brand' : 'danger'} />}
           caption={review.has({ kind: 'question', refId: id }) ? 'On your review list' : undefined}
           status={grades[index] ? CORRECT : MISSED}

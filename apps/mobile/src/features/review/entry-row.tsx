@@ -4,9 +4,10 @@ import type { Marks } from '@lectern/offline/search';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CodeLine } from '@/features/quiz';
 import { Marked } from '@/features/search';
 import { useEngine } from '@/shell';
-import { fonts, IconButton, ListRow, scalable, space, Text, useTextScale } from '@/ui';
+import { IconButton, ListRow, space, useTextScale } from '@/ui';
 import { EntryTile } from './entry-tile';
 import { openEntry } from './navigation';
 import { NoteLine } from './note-line';
@@ -18,9 +19,6 @@ import {
   describeStart,
   previewOfEntry,
 } from './wording';
-
-/** More than a row shows. The rest would only be laid out to be cut off. */
-const CODE_CHARACTERS = 80;
 
 interface EntryRowProps {
   entry: ReviewEntry;
@@ -70,11 +68,7 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactE
     >
       {Boolean(code || item.note) && (
         <View style={styles.details}>
-          {code !== '' && (
-            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.code}>
-              <Marked text={code.slice(0, CODE_CHARACTERS)} marks={marks} />
-            </Text>
-          )}
+          {code !== '' && <CodeLine code={code} marks={marks} />}
           {item.note !== '' && (
             <NoteLine lines={2}>
               <Marked text={item.note} marks={marks} />
@@ -88,5 +82,4 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactE
 
 const styles = StyleSheet.create({
   details: { gap: space.xs },
-  code: { fontFamily: fonts.mono, fontSize: scalable(13) },
 });

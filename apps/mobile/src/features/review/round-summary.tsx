@@ -2,18 +2,9 @@ import type { RoundResult } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PreviewRow } from '@/features/quiz';
 import { useEngine } from '@/shell';
-import {
-  Button,
-  Card,
-  formatCount,
-  IconTile,
-  ListRow,
-  Screen,
-  SectionTitle,
-  StateView,
-  Text,
-} from '@/ui';
+import { Button, Card, formatCount, IconTile, Screen, SectionTitle, StateView, Text } from '@/ui';
 import { backToList } from './navigation';
 import { describeDue, describeUpcoming, previewOfEntry } from './wording';
 
@@ -81,10 +72,9 @@ export const RoundSummary = observer(function RoundSummary(props: RoundSummaryPr
         const rows = results
           .filter((result) => result.outcome === outcome)
           .map(({ entry }) => (
-            <ListRow
+            <PreviewRow
               key={entry.key}
-              title={previewOfEntry(entry).title}
-              titleLines={2}
+              preview={previewOfEntry(entry)}
               leading={<IconTile icon={icon} tint={tint} />}
               caption={describeDue((review.entryOf(entry.item) ?? entry).dueDay, today)}
             />

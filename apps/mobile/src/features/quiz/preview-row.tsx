@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { ListRow, type ListRowProps, useTextScale } from '@/ui';
+import { CodeLine } from './code-line';
+import type { Preview } from './text-blocks';
+
+type PreviewRowProps = { preview: Preview } & Pick<ListRowProps, 'leading' | 'caption' | 'status'>;
+
+/** A question or class among the results of a quiz or a round. */
+export function PreviewRow({ preview, leading, ...row }: PreviewRowProps): ReactElement {
+  const largeText = useTextScale() > 1.4;
+  return (
+    <ListRow {...row} title={preview.title} titleLines={3} leading={!largeText && leading}>
+      {preview.code !== '' && <CodeLine code={preview.code} />}
+    </ListRow>
+  );
+}
