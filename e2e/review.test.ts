@@ -191,7 +191,7 @@ test('the list works offline on a small phone with large text, and syncs afterwa
   await shown(page, "This class can't play offline").waitFor();
   expect(await accessibilityViolations(page)).toEqual([]);
   await button(page, 'Add a note').click();
-  const note = page.getByRole('textbox', { name: 'Note' });
+  const note = page.getByRole('textbox', { name: 'What to remember' });
   await note.fill('x'.repeat(281));
   await button(page, 'Close').click();
   await shown(page, 'Use at most 280 characters.').waitFor();

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, IconTile, makeStyles, radius, space, Text, Touchable, useTheme } from '@/ui';
+import {
+  Icon,
+  IconTile,
+  makeStyles,
+  radius,
+  space,
+  Text,
+  Touchable,
+  useTextScale,
+  useTheme,
+} from '@/ui';
 import { QuestionText } from './question-text';
 
 /** Explanations name the options by these letters. */
@@ -20,6 +30,7 @@ interface OptionRowProps {
 export function OptionRow({ index, text, chosen, correct, onPress }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  const tileSize = useTextScale() > 1.4 ? 48 : 34;
   const graded = correct !== null;
   const marked = correct === true || (graded && chosen);
   const tint = marked && !correct ? 'danger' : 'brand';
@@ -39,7 +50,7 @@ export function OptionRow({ index, text, chosen, correct, onPress }: OptionRowPr
         marked && { backgroundColor: fill },
       ]}
     >
-      <IconTile text={letterOf(index)} tint={chosen || marked ? tint : 'neutral'} size={34} />
+      <IconTile text={letterOf(index)} tint={chosen || marked ? tint : 'neutral'} size={tileSize} />
       <View style={styles.words}>
         <QuestionText wrap text={text} color={marked ? ink : undefined} />
         {marked && (

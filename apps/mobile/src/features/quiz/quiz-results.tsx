@@ -25,23 +25,9 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
   const addMissed = async (): Promise<void> =>
     setAdded(await review.addQuestions(content, missedIds));
 
+  const offersAdding = missedIds.length > 0 && added === null;
   const footer = (
-    <>
-      {failed && <Banner tint="danger" message={NOT_SAVED} />}
-      {!failed && added !== null && <Banner tint="brand" message={describeAdded(added)} />}
-      {missedIds.length > 0 && (
-        <Button
-          label="Add missed questions to review list"
-          variant={added === null ? 'primary' : 'soft'}
-          onPress={() => save(addMissed)}
-        />
-      )}
-      <Button
-        label="Done"
-        variant={missedIds.length > 0 && added === null ? 'quiet' : 'primary'}
-        onPress={onLeave}
-      />
-    </>
+    <Button label="Done" variant={offersAdding ? 'soft' : 'primary'} onPress={onLeave} />
   );
 
   return (
@@ -55,6 +41,15 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
           </Text>
         )}
       </Card>
+      {missedIds.length > 0 && (
+        <Button
+          label="Add missed questions to review list"
+          variant={offersAdding ? 'primary' : 'soft'}
+          onPress={() => save(addMissed)}
+        />
+      )}
+      {failed && <Banner tint="danger" message={NOT_SAVED} />}
+      {!failed && added !== null && <Banner message={describeAdded(added)} icon="bookmark" />}
       {content.questions.map(({ id, stem }, index) => (
         <PreviewRow
           key={id}

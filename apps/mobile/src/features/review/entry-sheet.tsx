@@ -33,32 +33,32 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
     });
   };
 
-  const noteButtons = (
-    <>
-      <Button label="Save note" disabled={Boolean(problem)} onPress={saveAndClose} />
-      <Button label="Discard changes" variant="quiet" onPress={onClose} />
-    </>
-  );
-
+  const editing = draft !== null;
+  // With the keyboard up there is room for little more than the field and one button.
   return (
     <Sheet
       visible
-      title={previewOfEntry(entry).title}
+      title={editing ? 'Your note' : previewOfEntry(entry).title}
       onClose={saveAndClose}
-      footer={draft !== null && noteButtons}
+      footer={
+        editing && <Button label="Save note" disabled={Boolean(problem)} onPress={saveAndClose} />
+      }
     >
-      {draft === null ? (
-        <EntryActions entry={entry} onClose={onClose} onNote={() => setDraft(entry.item.note)} />
+      {editing ? (
+        <>
+          <TextField
+            autoFocus
+            multiline
+            label="What to remember"
+            hint={`Up to ${limits.noteCharacters} characters.`}
+            error={problem ?? (failed ? NOT_SAVED : null)}
+            value={draft}
+            onChangeText={setDraft}
+          />
+          <Button compact label="Discard changes" variant="quiet" onPress={onClose} />
+        </>
       ) : (
-        <TextField
-          autoFocus
-          multiline
-          label="Note"
-          hint={`What to remember, in up to ${limits.noteCharacters} characters.`}
-          error={problem ?? (failed ? NOT_SAVED : null)}
-          value={draft}
-          onChangeText={setDraft}
-        />
+        <EntryActions entry={entry} onClose={onClose} onNote={() => setDraft(entry.item.note)} />
       )}
     </Sheet>
   );
