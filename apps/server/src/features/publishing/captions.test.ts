@@ -46,7 +46,13 @@ test('keeps speech that only looks like markup', async () => {
   expect(cue.text).toBe('List<String>, a < b & R&D <i>');
 });
 
+test('keeps speech that looks like a cue setting', async () => {
+  const [cue] = await read('WEBVTT\n\n00:01.000 --> 00:02.000\nsize: the number of keys');
+  expect(cue.text).toBe('size: the number of keys');
+});
+
 test.each([
+  [SRT.replace('01:01:01', 'O1:01:01'), /is not like/, 7],
   ['0:00:05.440,0:00:09.360\nBonjour', /neither WebVTT nor SRT.*SBV/, undefined],
   ['WEBVTT\n', /no captions/, undefined],
   [SRT.replace('01:01:01', '01:61:01'), /is not like/, 7],

@@ -7,7 +7,7 @@ import { quote } from '../../input/text';
 import { publishLimits } from './limits';
 
 // Also matches a timing line with a mistyped arrow, so that it is refused and not skipped.
-const TIMING = /^\d+:\S+\s*-->|^\d+:\d\d:[\d.,]+\s*[-–—=]*>\s*\d/;
+const TIMING = /^\d+:\S+\s*-->|-->\s*\d+:\d\d[:.]|^\d+:\d\d:[\d.,]+\s*[-–—=]*>\s*\d/;
 const SBV_TIMING = /^\d+:\d\d:\d\d\.\d+,\d+:\d\d:\d\d\.\d+$/m;
 // Only the formats' own tags: "List<String>" and "a < b" are speech.
 const MARKUP =
@@ -32,13 +32,12 @@ function checkTiming(timing: string, line: number): void {
   if (endSec < startSec) throw new FileProblem('This caption ends before it starts.', line);
 }
 
-/** Reads WebVTT or SRT, told apart by content, into plain-text cues sorted by start. */
+/** Reads WebVTT or SRT, whatever the file's extension, into plain-text cues sorted by start. */
 export async function readCaptions(file: string): Promise<Cue[]> {
   const text = await readText(file, publishLimits.captionsBytes);
-  const type = text.trimStart().startsWith('WEBVTT') ? 'vtt' : 'srt';
   const lines = text.split('\n').map((line) => line.trim());
   if (!lines.some((line) => TIMING.test(line))) {
-    if (type === 'vtt' || text.trim() === '') throw new FileProblem('It holds no captions.');
+    if (/^(WEBVTT|$)/.test(text.trim())) throw new FileProblem('It holds no captions.');
     const looksLike = SBV_TIMING.test(text) ? " It looks like YouTube's SBV format." : '';
     throw new FileProblem(`It is neither WebVTT nor SRT.${looksLike} Export it as one of those.`);
   }
@@ -50,7 +49,8 @@ export async function readCaptions(file: string): Promise<Cue[]> {
     checkTiming(line, index + 1);
     return `\n${line.replace(/^([^-]+)-->\s*(\S+).*/, '$1 --> $2').replaceAll(',', '.')}`;
   });
-  const { cues } = await parseText(regular.join('\n'), { type });
+  // Cues now look alike in both formats. The WebVTT parser would take "size: 3" for a setting.
+  const { cues } = await parseText(regular.join('\n'), { type: 'srt' });
 
   return cues
     .map((cue) => ({

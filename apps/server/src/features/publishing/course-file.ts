@@ -81,7 +81,7 @@ function explainSyntax({ code, message, pos }: YAMLError, text: string): string 
 
 function toData(document: Document): unknown {
   try {
-    return document.toJS();
+    return document.toJS({ maxAliasCount: publishLimits.aliasUses });
   } catch (error) {
     throw new FileProblem(`${(error as Error).message}. ${QUOTE_HINT}`);
   }

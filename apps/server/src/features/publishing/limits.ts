@@ -3,6 +3,8 @@ import { MB } from '../../input/read-file';
 /** What `publish` accepts. docs/publishing.md lists the same figures. */
 export const publishLimits = {
   courseFileBytes: 50 * MB,
+  /** Enough for every class of a very large course to repeat one YAML anchor. */
+  aliasUses: 20_000,
   catalogueBytes: 200 * MB,
   captionsBytes: 2 * MB,
   summaryBytes: 10 * MB,

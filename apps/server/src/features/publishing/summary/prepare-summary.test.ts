@@ -34,6 +34,7 @@ describe('safety', () => {
     '<meta http-equiv="refresh" content="0;url=/x"><base href="/x"><link rel=stylesheet href=/x>',
     '<p style="background:url(/x);position:fixed" onclick="alert(1)">text</p>',
     '\\(\\href{javascript:alert(1)}{x}\\)',
+    '<math><mtext><img src="/x"><a href="/x">x</a><a href="//x">x</a></mtext></math>',
     '<svg onload="alert(1)"><script>alert(1)</script></svg>',
   ];
 
@@ -150,6 +151,7 @@ test.each([
     '<iframe title="Lab" src="//college.test/lab">No</iframe>',
     '<a class="embed" href="https://college.test/lab">Open Lab</a>',
   ],
+  ['a script link keeps its words', '<a href="javascript:go()">答案</a>', '答案'],
   ['a link to nowhere becomes text', '<a href="/next">Next</a>', 'Next'],
   [
     'a table scrolls',

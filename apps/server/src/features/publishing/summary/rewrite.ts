@@ -11,7 +11,7 @@ const EMBEDS = new Set(['iframe', 'frame', 'embed', 'object', 'video', 'audio'])
 const CODE = new Set(['pre', 'code', 'kbd', 'samp']);
 const DIRECTED = /^(p|h[1-6]|ul|ol|dl|blockquote|figcaption|table)$/;
 const RENAMED: Record<string, string> = { html: 'div', body: 'div', center: 'div', tt: 'code' };
-const TOGGLE_LABEL = /^\W*(open|close|show|hide|expand)?\W*$/i;
+const TOGGLE_LABEL = /^[\s+[(-]{0,9}(open|close|show|hide|expand)?[\s)\]]{0,9}$/i;
 const PROSE_CHARACTERS = 60;
 
 /** Icon fonts draw a word as a picture, and are not published. */

@@ -1,4 +1,6 @@
 import sanitizeHtml from 'sanitize-html';
+import { isInlineImage } from './images';
+import { outsideAddress } from './tree';
 
 const words = (list: string): string[] => list.trim().split(/\s+/);
 
@@ -21,7 +23,7 @@ const MATH_ATTRIBUTES = words(`
 /** The classes by which the app's style sheet adjusts what Temml writes. */
 const MATH_CLASSES = ['tml-*', 'wbk-*'];
 
-const LENGTHS = [/^(?:-?[\d.]+(?:em|ex|pt|px|%)? ?){1,4}$/];
+const LENGTHS = [/^(?:-?[\d.]+(?:em|ex|pt|px|%)?(?: |$)){1,4}$/];
 const LINE = [/^[\d.]+(?:em|pt|px) (?:solid|dashed|double)$/];
 const SIDES = ['', '-top', '-right', '-bottom', '-left'];
 const MATH_STYLES = Object.fromEntries([
@@ -73,7 +75,11 @@ const OPTIONS: sanitizeHtml.IOptions = {
   },
   allowedSchemes: ['https', 'http', 'mailto'],
   allowedSchemesByTag: { img: ['data'] },
-  allowProtocolRelative: false,
+  // The scheme lists let relative addresses through.
+  exclusiveFilter({ tag, attribs: { src = '', href = '' } }) {
+    if (tag === 'a' && outsideAddress(href) !== href) return 'excludeTag';
+    return tag === 'img' && !isInlineImage(src);
+  },
 };
 
 /** The last step, and the only one that safety rests on: whatever is not listed here goes. */
