@@ -14,7 +14,8 @@ function paintedAt(text: string): Promise<number> {
       const { nodeValue, parentElement } = texts.currentNode;
       if (!nodeValue?.includes(text) || !parentElement) continue;
       if (parentElement.closest('[aria-hidden="true"]')) continue;
-      if (parentElement.checkVisibility({ opacityProperty: true })) return true;
+      if (parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
+        return true;
     }
     return false;
   };

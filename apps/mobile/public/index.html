@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout: lists would measure 0 px rows and lose their place. */
+      #root [inert] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;

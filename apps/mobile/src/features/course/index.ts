@@ -5,3 +5,4 @@ export { DisciplineScreen } from './discipline-screen';
 export { describeCount } from './completion';
 export { SyncNotices } from './sync-notices';
 export { NoClasses } from './no-classes';
+export { DisciplineRow } from './discipline-row';

@@ -35,29 +35,27 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
         {TABS.map((tab) => {
           const selected = tab.name === current?.name;
           const tone = selected ? 'brand' : 'muted';
-          const count = tab.name === 'review' ? dueCount : 0;
+          const badge = tab.name === 'review' ? badgeOf(dueCount) : null;
           return (
             <Touchable
               key={tab.name}
               role="tab"
               aria-selected={selected}
-              aria-label={count > 0 ? `${tab.label}, ${count} due` : tab.label}
+              aria-label={badge === null ? tab.label : `${tab.label}, ${badge} due`}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={tab.label}
               onPress={() => open(tab)}
               style={styles.tab}
             >
-              <View>
-                <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={23} tone={tone} />
-                {count > 0 && (
-                  <Text allowFontScaling={false} variant="small" center style={styles.badge}>
-                    {count > 99 ? '99+' : String(count)}
-                  </Text>
-                )}
-              </View>
+              <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={23} tone={tone} />
               <Text allowFontScaling={false} variant="small" tone={tone} style={styles.label}>
                 {tab.label}
               </Text>
+              {badge !== null && (
+                <Text allowFontScaling={false} variant="small" center style={styles.badge}>
+                  {badge}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -65,6 +63,11 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
     </View>
   );
 });
+
+function badgeOf(count: number): string | null {
+  if (count === 0) return null;
+  return count > 99 ? '99+' : String(count);
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
@@ -74,8 +77,9 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { fontSize: 11, lineHeight: 14 },
   badge: {
     position: 'absolute',
-    top: -5,
-    left: 15,
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.xs,
     minWidth: 18,
     paddingHorizontal: space.xs,
     fontSize: 11,

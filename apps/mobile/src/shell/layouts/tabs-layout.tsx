@@ -6,7 +6,12 @@ import { TabBar, TABS } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={NO_HEADER} screenLayout={layOutScreen} tabBar={renderTabBar}>
+    <Tabs
+      backBehavior="history"
+      screenOptions={NO_HEADER}
+      screenLayout={layOutScreen}
+      tabBar={renderTabBar}
+    >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />
       ))}

@@ -31,6 +31,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       // It would hold on to a row when a search or filter replaces the rows around it.
       maintainVisibleContentPosition={FREE_POSITION}
+      // The web's default is twice this, which slows a screen's first paint.
+      drawDistance={250}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         header ? <View style={[styles.header, topmost && styles.topmost]}>{header}</View> : null
