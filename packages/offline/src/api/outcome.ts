@@ -25,5 +25,9 @@ export const failures = {
   },
   down: { kind: 'transient', message: "Your college's server is not available. Try again soon." },
   unreadable: { kind: 'transient', message: "Your college's answer could not be read. Try again." },
+  notStored: {
+    kind: 'transient',
+    message: "Couldn't save on this phone. Free some space, then try again.",
+  },
   signedOut: { kind: 'signed-out', message: 'Your sign-in has ended. Sign in again.' },
 } as const satisfies Record<string, Failure>;

@@ -1,2 +1,3 @@
-export { Essays } from './essays';
-export type { EssayPorts } from './ports';
+export type { Draft } from './drafts';
+export { Essays, type AttachOutcome, type SubmitOutcome } from './essays';
+export type { EssayPorts, Photos, PhotoSource, PhotoUpload, Picked } from './ports';

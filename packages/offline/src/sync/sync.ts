@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@lectern/domain';
 import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
-import type { Failure } from '../api/outcome';
+import { failures, type Failure } from '../api/outcome';
 import type { Core } from '../core';
 import { Lane, sharedTask } from '../tasks';
 
@@ -12,11 +12,6 @@ type SyncParts = Pick<
   Core,
   'ports' | 'device' | 'api' | 'database' | 'queue' | 'account' | 'course' | 'report'
 >;
-
-const NOT_STORED: Failure = {
-  kind: 'transient',
-  message: "Couldn't save on this phone. Free some space, then try again.",
-};
 
 /** Decides when the phone talks to the server: it sends the queue, then fetches what changed. */
 export class Sync {
@@ -119,7 +114,7 @@ export class Sync {
       return await step();
     } catch (error) {
       this.parts.report(error);
-      return NOT_STORED;
+      return failures.notStored;
     }
   }
 

@@ -68,12 +68,18 @@ export class TestLink {
     return (config) => life.guard(() => this.carry(config));
   }
 
-  private async carry(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const path = new URL(config.url ?? '').pathname.replace(/^\/api/, '');
-    const request = { method: config.method?.toUpperCase() ?? 'GET', path };
+  /** Records a request and decides its fate. */
+  async faultOf(method: string, url: string): Promise<Fault> {
+    const request = {
+      method: method.toUpperCase(),
+      path: new URL(url).pathname.replace(/^\/api/, ''),
+    };
     this.requests.push(request);
-    const fault = this.network === 'none' ? 'dropped' : await this.fault(request);
+    return this.network === 'none' ? 'dropped' : this.fault(request);
+  }
 
+  private async carry(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+    const fault = await this.faultOf(config.method ?? 'GET', config.url ?? '');
     if (fault === 'dropped') throw new Error('Network Error');
     if (fault === 'hangs') {
       return new Promise((_, reject) => {

@@ -1,0 +1,2 @@
+export { NoContent } from './no-content';
+export { useClassContent } from './use-class-content';

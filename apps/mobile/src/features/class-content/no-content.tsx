@@ -1,0 +1,29 @@
+import type { Failure } from '@lectern/offline';
+import type { ReactElement } from 'react';
+import { StateView } from '@/ui';
+
+interface NoContentProps {
+  /** Null while it is being read. */
+  failure: Failure | null;
+  /** What is missing, such as "the questions". */
+  subject: string;
+  onRetry: () => void;
+}
+
+/** Stands in for a part of a class that is on its way or out of reach. */
+export function NoContent({ failure, subject, onRetry }: NoContentProps): ReactElement {
+  if (!failure) return <StateView kind="loading" title={`Getting ${subject}`} />;
+  const action = { label: 'Try again', onPress: onRetry };
+  if (failure.kind === 'offline') {
+    const message = `Connect to get ${subject}. Downloaded classes work anywhere.`;
+    return <StateView kind="offline" title="You're offline" message={message} action={action} />;
+  }
+  return (
+    <StateView
+      kind="error"
+      title={`Couldn't get ${subject}`}
+      message={failure.message}
+      action={failure.kind === 'refused' ? undefined : action}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { EssayRow } from './essay-row';
+export { EssayScreen } from './essay-screen';
