@@ -1,8 +1,9 @@
 import type { ClassOutline } from '@lectern/domain';
-import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import type { Core } from '../core';
 import { Mirror } from '../storage/mirror';
 import { sharedTask } from '../tasks';
+import { Holds } from './holds';
 import type { Library, Shortage } from './library';
 import type { DownloadOptions } from './options';
 import { CLASSES_AHEAD } from './rules';
@@ -15,7 +16,7 @@ export class Automation {
 
   /** Classes that the student deleted, which "keep ahead" must not fetch straight back. */
   private readonly declined: Mirror<true>;
-  private readonly inUse = observable.array<string>();
+  private readonly inUse = new Holds();
   private stopWatching?: () => void;
 
   constructor(
@@ -49,26 +50,21 @@ export class Automation {
     this.stopWatching = undefined;
   }
 
-  /** Spares a class from removal until the returned function is called. */
+  /** Keeps both options off a class until the returned function is called. */
   spare(classId: string): () => void {
-    let released = false;
-    runInAction(() => this.inUse.push(classId));
-    return () => {
-      if (!released) runInAction(() => this.inUse.remove(classId));
-      released = true;
-    };
+    return this.inUse.take([classId]);
   }
 
   /** Runs the student's own deletion, and remembers it while "keep ahead" is on. */
   async declining(classIds: string[], deletion: () => Promise<void>): Promise<void> {
-    const releases = classIds.map((classId) => this.spare(classId));
+    const release = this.inUse.take(classIds);
     try {
       await deletion();
       if (!this.options.isOn('keepAhead')) return;
       const entries = classIds.map((classId) => [classId, true] as const);
       await this.core.database.commit((batch) => this.declined.putAll(batch, entries));
     } finally {
-      runInAction(() => releases.forEach((release) => release()));
+      release();
       void this.apply();
     }
   }
@@ -79,7 +75,7 @@ export class Automation {
 
   private get removable(): string[] {
     if (!this.options.isOn('removeWatched')) return [];
-    return this.watched.filter((classId) => !this.inUse.includes(classId));
+    return this.watched.filter((classId) => !this.inUse.has(classId));
   }
 
   private get lacking(): ClassOutline[] {
@@ -91,7 +87,7 @@ export class Automation {
       .filter(({ id }) => !progress.isCompleted(id))
       .slice(0, CLASSES_AHEAD)
       .filter(({ id }) => !this.library.rows.get(id) && !this.declined.get(id))
-      .filter(({ id }) => !this.inUse.includes(id));
+      .filter(({ id }) => !this.inUse.has(id));
   }
 
   private async applyOnce(): Promise<void> {

@@ -247,6 +247,7 @@ export class Downloads implements Feature {
 
   async afterSync(): Promise<void> {
     this.runner.retry();
+    await this.library.requeueLost();
     await this.expiry.renewExpired();
     await this.automation.apply();
   }

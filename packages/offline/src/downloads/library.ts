@@ -22,14 +22,8 @@ export interface Shortage {
   availableBytes: number;
 }
 
-const fileNames = new WeakMap<Copy | Job, string>();
-
-/** A name costs a hash, and lists ask for it on every render. */
 function fileOf(classId: string, video: Copy | Job | null): string | null {
-  if (!video?.sha256) return null;
-  const name = fileNames.get(video) ?? videoFileName(classId, video.sha256);
-  fileNames.set(video, name);
-  return name;
+  return video?.sha256 ? videoFileName(classId, video.sha256) : null;
 }
 
 function filesOf({ classId, copy, job }: DownloadRow): string[] {
@@ -126,7 +120,9 @@ export class Library {
 
   /** Drops the jobs and their fragments. A copy that was being updated stays. */
   cancel(classIds: string[]): Promise<void> {
-    return this.shrink(classIds, (row) => (row.copy ? { ...row, job: null } : null));
+    return this.shrink(classIds, (row) =>
+      this.copyOf(row.classId) ? { ...row, job: null } : null,
+    );
   }
 
   remove(classIds: string[]): Promise<void> {

@@ -1,12 +1,13 @@
 import { observable, runInAction } from 'mobx';
 import { Lane } from '../tasks';
+import { Holds } from './holds';
 import type { MediaFolder } from './ports';
 
 /** What is on the disk, and the one place where a video is deleted for being unwanted. */
 export class MediaStore {
   private readonly sizes = observable.map<string, number>();
   private readonly scanned = observable.box(false);
-  private readonly holds = new Map<string, number>();
+  private readonly holds = new Holds();
   // A file cannot be taken into use between the decision to delete it and its deletion.
   private readonly lane = new Lane();
 
@@ -41,12 +42,12 @@ export class MediaStore {
     return sizeBytes;
   }
 
-  /** Keeps a file from `tidy` until the returned function is called, once. */
+  /** Keeps a file from `tidy` until the returned function is called. */
   hold(name: string): Promise<() => Promise<void>> {
     return this.lane.run(async () => {
-      this.countHold(name, 1);
+      const release = this.holds.take([name]);
       return () => {
-        this.countHold(name, -1);
+        release();
         return this.tidy();
       };
     });
@@ -73,11 +74,5 @@ export class MediaStore {
   async remove(name: string): Promise<void> {
     await this.folder.remove(name);
     runInAction(() => this.sizes.delete(name));
-  }
-
-  private countHold(name: string, change: number): void {
-    const count = (this.holds.get(name) ?? 0) + change;
-    if (count > 0) this.holds.set(name, count);
-    else this.holds.delete(name);
   }
 }

@@ -1,4 +1,3 @@
-import { stableId } from '@lectern/domain';
 import type { NetworkKind } from '../ports';
 
 /** A verified video on this phone, stored together with the class's text. */
@@ -55,5 +54,5 @@ export function newJob(position: number, sizeBytes: number, sha256: string | nul
 
 /** Each version of a video has its own file. Apple's player needs the extension. */
 export function videoFileName(classId: string, sha256: string): string {
-  return `${stableId('video', classId, sha256)}.mp4`;
+  return `${classId}-${sha256.replace(/\W/g, '')}.mp4`;
 }

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@lectern/domain';
 import { action, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import { failures } from '../api/outcome';
 import type { Core } from '../core';
 import { sharedTask } from '../tasks';
 import { ClassFetcher, type AttemptEnd } from './class-fetcher';
@@ -14,7 +15,6 @@ const FIRST_BACKOFF_MS = SECOND;
 const LONGEST_BACKOFF_MS = MINUTE;
 /** After this many attempts in a row that gain nothing, a class makes way for the next. */
 const MOST_FRUITLESS_ATTEMPTS = 5;
-const NOT_STORED = "Couldn't save it on this phone.";
 
 interface Active {
   classId: string;
@@ -143,7 +143,7 @@ export class Runner {
   private endFor(error: unknown): AttemptEnd {
     if (error instanceof DiskFullError) return { kind: 'no-space' };
     this.core.report(error);
-    return { kind: 'interrupted', message: NOT_STORED, gainedBytes: false };
+    return { kind: 'interrupted', message: failures.notStored.message, gainedBytes: false };
   }
 
   /** `end` is null when the attempt was called off. */

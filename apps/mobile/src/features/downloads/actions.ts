@@ -1,4 +1,4 @@
-import type { Engine } from '@lectern/offline';
+import { type Engine, failures } from '@lectern/offline';
 import { DOWNLOAD_DAYS } from '@lectern/offline/downloads';
 import { router } from 'expo-router';
 import { showToast } from '@/ui';
@@ -8,7 +8,7 @@ import { describeShortage, NETWORK_WAITS } from './words';
 export function attempt(engine: Engine, change: Promise<unknown>): void {
   change.catch((error: unknown) => {
     engine.report(error);
-    showToast("Couldn't save on this phone. Free some space, then try again.", { error: true });
+    showToast(failures.notStored.message, { error: true });
   });
 }
 
@@ -24,7 +24,7 @@ export function request(engine: Engine, classIds: string[]): void {
     if (outcome.kind !== 'queued' || !outcome.wait) return;
     const { title, message, goAhead } = NETWORK_WAITS[outcome.wait];
     const onPress = (): void => attempt(engine, downloads.goAhead(classIds));
-    showToast(`${title}. ${message}`, {
+    showToast(outcome.wait === 'unknown-network' ? message : title, {
       action: goAhead ? { label: goAhead, onPress } : undefined,
     });
   });

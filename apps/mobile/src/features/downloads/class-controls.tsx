@@ -11,6 +11,11 @@ interface ClassProps {
   classId: string;
 }
 
+const TOGGLES = {
+  downloading: { verb: 'Pause', change: 'pause' },
+  paused: { verb: 'Resume', change: 'resume' },
+} as const;
+
 /** Remembers whose sheet is open, since a list hands its rows on to other classes. */
 function useSheet(classId: string): { open: () => void; sheet: ReactElement | null } {
   const [openFor, setOpenFor] = useState<string | null>(null);
@@ -45,17 +50,15 @@ export const DownloadControl = observer(function DownloadControl({
 
   const { title, state } = download;
   const { icon, text, tone } = standingOf(download);
-  const pause = (): void => attempt(engine, downloads.pause([classId]));
-  const resume = (): void => attempt(engine, downloads.resume([classId]));
-  if (state === 'downloading') {
-    return <IconButton icon={icon} tone="brand" label={`Pause ${title}`} onPress={pause} />;
-  }
-  if (state === 'paused') {
-    return <IconButton icon={icon} tone="brand" label={`Resume ${title}`} onPress={resume} />;
-  }
+  const toggle = state === 'downloading' || state === 'paused' ? TOGGLES[state] : null;
   return (
     <>
-      <IconButton icon={icon} tone={tone} label={`${text}: options for ${title}`} onPress={open} />
+      <IconButton
+        icon={icon}
+        tone={toggle ? 'brand' : tone}
+        label={toggle ? `${toggle.verb} ${title}` : `${text}: options for ${title}`}
+        onPress={toggle ? () => attempt(engine, downloads[toggle.change]([classId])) : open}
+      />
       {sheet}
     </>
   );

@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import { Platform } from 'react-native';
 import { CONTAINER, disk, pathOf } from './disk';
 import { FileSystemDownloadTask } from './download-task';
+import { FileSystemUploadTask } from './upload-task';
 
 type Relocation = { overwrite?: boolean };
 
@@ -55,8 +56,11 @@ class FileSystemFile extends Entry {
     return fs.readFileSync(pathOf(this), 'base64');
   }
 
-  async write(content: string | Uint8Array): Promise<void> {
-    fs.writeFileSync(pathOf(this), content);
+  async write(
+    content: string | Uint8Array,
+    { encoding }: { encoding?: BufferEncoding } = {},
+  ): Promise<void> {
+    fs.writeFileSync(pathOf(this), content, encoding);
   }
 
   async digest(algorithm: string): Promise<string> {
@@ -99,6 +103,7 @@ export const nativeModule = {
   FileSystemDirectory,
   FileSystemFile,
   FileSystemDownloadTask,
+  FileSystemUploadTask,
   documentDirectory: `file://${CONTAINER}/Documents/`,
   cacheDirectory: `file://${CONTAINER}/Caches/`,
   get availableDiskSpace() {
