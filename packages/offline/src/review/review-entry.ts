@@ -1,5 +1,6 @@
 import type { ClassOutline, Discipline, ObjectiveQuestion, ReviewItem } from '@lectern/domain';
 import type { LocalDay } from '@lectern/domain/schedule';
+import { compareShallow } from 'mobx';
 
 /** What an item points to, as far as this phone knows. */
 export type ReviewSubject =
@@ -19,4 +20,9 @@ export interface ReviewEntry {
   dueDay: LocalDay;
   /** Never true of a withdrawn item, since it cannot be reviewed. */
   due: boolean;
+}
+
+/** For two entries of one item. Its discipline follows from its subject. */
+export function isSameEntry(a: ReviewEntry, b: ReviewEntry): boolean {
+  return a.dueDay === b.dueDay && a.due === b.due && compareShallow(a.subject, b.subject);
 }

@@ -14,7 +14,7 @@ import type { Batch } from '../storage/database';
 import type { RecordSet } from '../sync/record-set';
 import { QuestionShelf } from './question-shelf';
 import { ReviewCalendar } from './review-calendar';
-import type { ReviewEntry, ReviewSubject } from './review-entry';
+import { isSameEntry, type ReviewEntry, type ReviewSubject } from './review-entry';
 import {
   reviewKey,
   reviewRecords,
@@ -29,6 +29,8 @@ export class ReviewList implements Feature {
   private readonly records: RecordSet<ReviewItem, QueuedReviewChange>;
   private readonly calendar: ReviewCalendar;
   private readonly shelf: QuestionShelf;
+  // An entry that has not changed stays the same object, so its row is not drawn again.
+  private readonly knownEntries = new WeakMap<ReviewItem, ReviewEntry>();
 
   constructor(
     private readonly core: Core,
@@ -181,7 +183,7 @@ export class ReviewList implements Feature {
 
   private entryFor(item: ReviewItem): ReviewEntry {
     const subject = this.subjectOf(item);
-    return {
+    const entry = {
       key: reviewKey(item),
       item,
       subject,
@@ -189,6 +191,10 @@ export class ReviewList implements Feature {
       dueDay: this.calendar.dueDayOf(item),
       due: this.isDue(item),
     };
+    const known = this.knownEntries.get(item);
+    if (known && isSameEntry(known, entry)) return known;
+    this.knownEntries.set(item, entry);
+    return entry;
   }
 
   private writeAddition(

@@ -1,6 +1,7 @@
 import type { ReviewFilter } from '@lectern/offline/review';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { SyncNotices } from '@/features/course';
 import { StateView, type StateViewProps } from '@/ui';
 
 const EMPTY_FILTERS: Record<ReviewFilter, Omit<StateViewProps, 'kind'>> = {
@@ -33,7 +34,12 @@ const EMPTY_FILTERS: Record<ReviewFilter, Omit<StateViewProps, 'kind'>> = {
 
 export function EmptyList(): ReactElement {
   const action = { label: 'Go to your course', onPress: () => router.navigate('/course') };
-  return <StateView kind="empty" {...EMPTY_FILTERS.all} action={action} />;
+  return (
+    <>
+      <SyncNotices />
+      <StateView kind="empty" {...EMPTY_FILTERS.all} action={action} />
+    </>
+  );
 }
 
 interface NoRowsProps {

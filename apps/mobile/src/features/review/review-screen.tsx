@@ -1,138 +1,33 @@
-import {
-  groupByDiscipline,
-  type ReviewEntry,
-  type ReviewFilter,
-  reviewFilters,
-} from '@lectern/offline/review';
+import type { ReviewEntry } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useMemo, useState } from 'react';
-import { CoursePending, SyncNotices } from '@/features/course';
-import { type Searchable, useSearch } from '@/features/search';
+import { type ReactElement, useState } from 'react';
+import { CoursePending } from '@/features/course';
 import { useEngine } from '@/shell';
-import { IconButton, List, Screen, ScreenTitle, SearchField, SectionTitle, StateView } from '@/ui';
-import { DueCard } from './due-card';
-import { EntryRow } from './entry-row';
+import { Screen, StateView } from '@/ui';
+import { EntryList } from './entry-list';
 import { EntrySheet } from './entry-sheet';
-import { FilterChips } from './filter-chips';
-import { EmptyList, NoRows } from './no-rows';
-import { previewOfEntry } from './wording';
-
-interface Heading {
-  key: string;
-  heading: string;
-}
-
-type Row = ReviewEntry | Heading;
-
-const keyOf = ({ key }: Row): string => key;
-const typeOf = (row: Row): string => ('heading' in row ? 'heading' : 'entry');
-
-const ENTRIES: Searchable<ReviewEntry> = {
-  keyOf,
-  fieldsOf: (entry) => {
-    const { title, code } = previewOfEntry(entry);
-    const { item, subject, discipline } = entry;
-    return [title, item.note, code, subject.outline?.title ?? '', discipline?.title ?? ''];
-  },
-};
-
-function rowsOf(entries: readonly ReviewEntry[], filter: ReviewFilter): Row[] {
-  return groupByDiscipline(entries.filter(reviewFilters[filter])).flatMap((group) => {
-    const heading = group.discipline?.title ?? 'No longer in your course';
-    return [{ key: group.discipline?.id ?? heading, heading }, ...group.entries];
-  });
-}
+import { EmptyList } from './no-rows';
 
 export const ReviewScreen = observer(function ReviewScreen(): ReactElement {
-  const { course, review } = useEngine();
-  if (course.outline && review.ready && review.items.length > 0) return <FilledList />;
-  return (
-    <Screen title="Review">
-      {!course.outline ? (
-        <CoursePending />
-      ) : review.items.length > 0 ? (
-        <StateView kind="loading" />
-      ) : (
-        <EmptyList />
-      )}
-    </Screen>
-  );
-});
-
-const FilledList = observer(function FilledList(): ReactElement {
   const { review } = useEngine();
-  const [filter, setFilter] = useState<ReviewFilter>(review.dueCount > 0 ? 'due' : 'all');
-  /** Null while the search field is closed. */
-  const [query, setQuery] = useState<string | null>(null);
   const [chosen, setChosen] = useState<ReviewEntry | null>(null);
-  const { documents, marks, preparing, prepare } = useSearch(review.entries, ENTRIES, query ?? '');
-  const rows = useMemo(() => rowsOf(documents, filter), [documents, filter]);
-
-  const openSearch = (): void => {
-    setQuery('');
-    setFilter('all');
-  };
-
-  const header = (
-    <>
-      <ScreenTitle
-        title="Review"
-        actions={
-          query === null ? (
-            <IconButton icon="search-outline" label="Search" onPress={openSearch} />
-          ) : (
-            <IconButton icon="close" label="Close search" onPress={() => setQuery(null)} />
-          )
-        }
-      />
-      <SyncNotices />
-      {query === null ? (
-        <DueCard />
-      ) : (
-        <SearchField
-          autoFocus
-          placeholder="Search your review list"
-          value={query}
-          onChangeText={setQuery}
-          onFocus={prepare}
-        />
-      )}
-      <FilterChips entries={documents} value={filter} onChange={setFilter} />
-    </>
-  );
-
-  const empty = preparing ? (
-    <StateView kind="loading" />
-  ) : (
-    <NoRows
-      filter={filter}
-      query={query ?? ''}
-      onShowAll={() => setFilter('all')}
-      onClearSearch={() => setQuery('')}
-    />
-  );
-
   return (
-    <Screen scroll={false}>
-      <List
-        topmost
-        testID="review-list"
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={(row) =>
-          'heading' in row ? (
-            <SectionTitle>{row.heading}</SectionTitle>
-          ) : (
-            <EntryRow entry={row} marks={marks} onOptions={setChosen} />
-          )
-        }
-        header={header}
-        empty={empty}
-      />
+    <>
+      <Contents onOptions={setChosen} />
       {chosen && (
         <EntrySheet entry={review.entryOf(chosen.item) ?? chosen} onClose={() => setChosen(null)} />
       )}
-    </Screen>
+    </>
   );
+});
+
+const Contents = observer(function Contents(props: {
+  onOptions: (entry: ReviewEntry) => void;
+}): ReactElement {
+  const { course, review } = useEngine();
+  const titled = (state: ReactElement): ReactElement => <Screen title="Review">{state}</Screen>;
+  if (!course.outline) return titled(<CoursePending />);
+  if (review.items.length === 0) return titled(<EmptyList />);
+  if (!review.ready) return titled(<StateView kind="loading" />);
+  return <EntryList onOptions={props.onOptions} />;
 });
