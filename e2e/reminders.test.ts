@@ -1,0 +1,121 @@
+import { readFile } from 'node:fs/promises';
+import { HOUR, MINUTE } from '@lectern/domain';
+import type { CourseSpec } from '@lectern/server/testing';
+import { expect, test } from 'vitest';
+import { accessibilityViolations, clippedText, type PhoneOptions, videoOf } from './support';
+import { testCollege, testPhone } from './support/fixtures';
+
+const SOON = { timeout: 30_000 };
+
+/** A student who signed in at 18:00 in São Paulo, an hour before the first reminder. */
+async function evening(spec: CourseSpec = {}, options: PhoneOptions = {}) {
+  const server = await testCollege();
+  const course = await server.addCourse(spec);
+  const student = await server.addStudent();
+  const phone = await testPhone(server, { timezone: 'America/Sao_Paulo', ...options });
+  await phone.context.clock.install({ time: new Date('2027-02-01T18:00:00-03:00') });
+  await phone.signIn(student);
+  const planned = () => phone.page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(planned, SOON).toContain('Time to study');
+  return {
+    server,
+    course,
+    student,
+    phone,
+    pass: (ms: number) => phone.context.clock.fastForward(ms),
+    notification: () => phone.page.getByRole('alert', { name: 'Notification' }),
+    button: (name: string | RegExp) => phone.page.getByRole('button', { name }),
+  };
+}
+
+test('acceptance check 9: "Remind me later" brings the same reminder back an hour later', async () => {
+  const { phone, course, pass, notification, button } = await evening({
+    everyClass: { video: await videoOf(600) },
+  });
+  await pass(HOUR);
+  await button(/1 reminder.*Due since 19:00/).waitFor();
+  const words = await notification().innerText();
+  expect(await accessibilityViolations(phone.page)).toEqual([]);
+  await phone.screenshot('reminder-in-page');
+
+  await button('Remind me later').click();
+  await phone.page.getByText(/^We'll remind you today at 20:0\d$/).waitFor();
+  await phone.relaunch();
+  await pass(55 * MINUTE);
+  await button(/None due/).waitFor();
+  expect(await notification().count()).toBe(0);
+  await pass(6 * MINUTE);
+  expect(await notification().innerText()).toBe(words);
+
+  await button('Open class').click();
+  await phone.page.waitForURL(`**/class/${course.disciplines[0]!.classes[0]!.id}`);
+  await notification().waitFor({ state: 'detached' });
+});
+
+test('acceptance check 10: "Add to calendar" gives a 1-hour event, offline, whose title stays text', async () => {
+  const title = 'Sets; maps, and C:\\trees\nEND:VEVENT';
+  const { phone, pass, button } = await evening({ disciplines: [{ classes: [{ title }] }] });
+  await phone.setOffline(true);
+  await pass(HOUR);
+  await button('Dismiss').click();
+  await button(/1 reminder/).click();
+  await phone.page.getByRole('dialog').getByText('Time to study').waitFor();
+  expect(await accessibilityViolations(phone.page)).toEqual([]);
+  await phone.screenshot('reminders-due');
+
+  const download = phone.page.waitForEvent('download');
+  await button('Add to calendar').click();
+  const lines = (await readFile(await (await download).path(), 'utf8')).split('\r\n');
+  expect(lines.filter((line) => /^(DTSTART|DTEND|SUMMARY|END)/.test(line))).toEqual([
+    'DTSTART:20270202T220000Z',
+    'DTEND:20270202T230000Z',
+    'SUMMARY:Sets\\; maps\\, and C:\\\\trees\\nEND:VEVENT',
+    'END:VEVENT',
+    'END:VCALENDAR',
+  ]);
+  await button(/None due/).waitFor();
+});
+
+test('settings changed offline are kept and synced, and quiet hours hold the reminder', async () => {
+  const { server, student, phone, pass, notification } = await evening();
+  await phone.setOffline(true);
+  let page = await phone.open('/notifications');
+  await page.getByRole('switch', { name: 'Essay feedback' }).click();
+  await page.getByLabel('Quiet from').fill('18:30');
+  await page.getByLabel('Quiet until').fill('20:00');
+  const warning = '19:00 is in your quiet hours, so the reminder will wait until 20:00.';
+  await page.getByText(warning).waitFor();
+  for (const theme of ['dark', 'light'] as const) {
+    await phone.setTheme(theme);
+    expect(await accessibilityViolations(page)).toEqual([]);
+    await phone.screenshot(`notification-settings-${theme}`);
+  }
+
+  page = await phone.relaunch('/notifications');
+  await page.getByText(warning).waitFor();
+  await phone.setOffline(false);
+  const api = await server.signIn(student);
+  await expect
+    .poll(async () => (await api('GET', '/sync')).body.prefs, SOON)
+    .toMatchObject({ feedback: false, quietStart: '18:30', quietEnd: '20:00' });
+
+  await pass(110 * MINUTE);
+  expect(await notification().count()).toBe(0);
+  await pass(10 * MINUTE);
+  await notification().getByText('Time to study').waitFor();
+});
+
+test('a new class is announced, and all fits a small phone at 200% text', async () => {
+  const small = { width: 320, height: 640, textScale: 2, theme: 'dark' } as const;
+  const { server, phone, notification, button } = await evening({ key: 'growing' }, small);
+  await server.addCourse({ key: 'growing', classes: 4 });
+  const page = await phone.open('/notifications');
+  await notification().getByText('Class 1.4').waitFor();
+  expect(await clippedText(page)).toEqual([]);
+  expect(await accessibilityViolations(page)).toEqual([]);
+  await phone.screenshot('reminder-large');
+  await button('Dismiss').click();
+  await page.getByLabel('Reminder time').scrollIntoViewIfNeeded();
+  expect(await clippedText(page)).toEqual([]);
+  await phone.screenshot('notification-settings-large');
+});
