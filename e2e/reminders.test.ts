@@ -83,7 +83,7 @@ test('settings changed offline are kept and synced, and quiet hours hold the rem
   await page.getByRole('switch', { name: 'Essay feedback' }).click();
   await page.getByLabel('Quiet from').fill('18:30');
   await page.getByLabel('Quiet until').fill('20:00');
-  const warning = '19:00 is in your quiet hours, so the reminder will wait until 20:00.';
+  const warning = 'This time is in your quiet hours, so the reminder will wait until they end.';
   await page.getByText(warning).waitFor();
   for (const theme of ['dark', 'light'] as const) {
     await phone.setTheme(theme);

@@ -1,5 +1,4 @@
-import type { NoticeText } from '@lectern/domain/reminders';
-import { router, usePathname } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useEngine } from '@/shell';
@@ -12,16 +11,24 @@ import { describeOutcome } from './wording';
 export const ReminderHost = observer(function ReminderHost(): ReactElement {
   const { reminders } = useEngine();
   const { outcome, calendar } = reminders;
+  // The module's own `router` throws during the first render, when a tap that launched the app acts.
+  const router = useRouter();
   const pathname = usePathname();
   useAskAfterClass(pathname.startsWith('/class/'));
 
   useEffect(() => {
     if (!outcome || outcome !== reminders.outcome) return;
     reminders.setOutcome(null);
-    if (outcome.kind === 'open') return open(outcome.text, pathname);
+    if (outcome.kind === 'open') {
+      const { classId, exerciseId } = outcome.text;
+      const path = exerciseId ? `/essay/${exerciseId}` : `/class/${classId}`;
+      if (path !== pathname) router.push(exerciseId ? `${path}?classId=${classId}` : path);
+      return;
+    }
+    if (outcome.kind === 'calendar-denied' && reminders.calendar.needsExplaining) return;
     const message = describeOutcome(outcome);
     if (message) showToast(message, { error: outcome.kind === 'failed' });
-  }, [outcome, pathname, reminders]);
+  }, [outcome, pathname, reminders, router]);
 
   return (
     <>
@@ -41,11 +48,6 @@ export const ReminderHost = observer(function ReminderHost(): ReactElement {
     </>
   );
 });
-
-function open({ classId, exerciseId }: NoticeText, pathname: string): void {
-  const path = exerciseId ? `/essay/${exerciseId}` : `/class/${classId}`;
-  if (path !== pathname) router.push(exerciseId ? `${path}?classId=${classId}` : path);
-}
 
 /** Permission is asked for on leaving a class, when a reminder to come back means something. */
 function useAskAfterClass(inClass: boolean): void {

@@ -41,7 +41,7 @@ const Settings = observer(function Settings(): ReactElement {
       <Card flush>
         <SwitchRow
           title="Study reminders"
-          caption="On days when you have not watched a class"
+          caption="Skipped if you watched a class"
           {...field('studyReminders')}
         />
         <Divider />
@@ -51,19 +51,15 @@ const Settings = observer(function Settings(): ReactElement {
         <Banner
           tint="due"
           icon="moon-outline"
-          message={`${prefs.reminderTime} is in your quiet hours, so the reminder will wait until ${prefs.quietEnd}.`}
+          message="This time is in your quiet hours, so the reminder will wait until they end."
         />
       )}
       <Card flush>
-        <SwitchRow
-          title="New content"
-          caption="When your course gets a new class"
-          {...field('newContent')}
-        />
+        <SwitchRow title="New content" caption="When a class is added" {...field('newContent')} />
         <Divider />
         <SwitchRow
           title="Essay feedback"
-          caption="When a teacher has reviewed your essay"
+          caption="When an essay is reviewed"
           {...field('feedback')}
         />
       </Card>

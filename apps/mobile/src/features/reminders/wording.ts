@@ -27,8 +27,9 @@ export function describeOutcome(outcome: ActionOutcome): string | null {
       return outcome.action === 'calendar'
         ? "Couldn't add the event. Check that this phone has a calendar, then try again."
         : "Couldn't save the reminder. Free some space, then try again.";
-    case 'open':
     case 'calendar-denied':
+      return 'Not added, since calendar access is off';
+    case 'open':
       return null;
   }
 }
