@@ -132,13 +132,13 @@ describe('quiet hours', () => {
     expect(['21:30', '21:45', '21:55'].map(first)).toEqual(['21:30', '21:45', '21:45']);
   });
 
-  test('nothing is ever planned inside them, and planning again changes nothing', () => {
+  test('nothing is ever planned inside them, and planning again changes nothing', async () => {
     const time = fc
       .nat(24 * 60 - 1)
       .map((minutes) => timeOfDayAt(local('2027-01-01T00:00') + minutes * MINUTE));
     const prefs = fc.record({ reminderTime: time, quietStart: time, quietEnd: time });
     const now = fc.nat(365 * DAY).map((ms) => local('2027-01-01T00:00') + ms);
-    fc.assert(
+    await fc.assert(
       fc.property(now, prefs, fc.constantFrom(0, 15 * MINUTE), (at, chosen, lateByMs) => {
         const given = inputs(at, chosen, { lateByMs });
         const plan = replan([snoozed(text, given)], given);
