@@ -1,0 +1,348 @@
+import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { HOUR, type CourseOutline, type PlayedRange } from '@lectern/domain';
+import type { TestServer } from '@lectern/server/testing';
+import { expect, onTestFinished, test } from 'vitest';
+import { accessibilityViolations, clippedText, videoOf, type Phone } from './support';
+import { testCollege, testPhone } from './support/fixtures';
+import { startVideoLink } from './support/video-link';
+
+const DEMO = join(import.meta.dirname, '../demo/courses/computer-science');
+const { SAMPLES_DIR } = process.env;
+const POLL = { timeout: 30_000 };
+
+/** Publishes a course folder, and enrols a student who can also be acted for through the API. */
+async function enrolIn(server: TestServer, folder: string, key: string) {
+  await server.admin('publish', folder);
+  const student = await server.addStudent({ course: key });
+  const api = await server.signIn(student);
+  const course: CourseOutline = (await api('GET', `/courses/${student.courseId}`)).body;
+  const discipline = course.disciplines[0]!;
+  return {
+    student,
+    discipline,
+    onServer: async () => (await api('GET', '/sync')).body.progress,
+    watchElsewhere: (classId: string, [from, to]: PlayedRange) =>
+      api('PUT', `/progress/${classId}`, {
+        positionSec: to,
+        playedRanges: [[from, to]],
+        updatedAt: new Date().toISOString(),
+      }),
+  };
+}
+
+async function enrolInDemo(server: TestServer) {
+  const enrolment = await enrolIn(server, DEMO, 'computer-science');
+  const trees = enrolment.discipline.classes.find(({ durationSec }) => durationSec === 600)!;
+  return { ...enrolment, trees };
+}
+
+async function playerOn(phone: Phone) {
+  // Notes the second at which each source first played.
+  await phone.context.addInitScript(() => {
+    const note = ({ type, target }: Event) => {
+      const { dataset, currentTime } = target as HTMLVideoElement;
+      if (type === 'emptied') delete dataset.from;
+      else dataset.from ??= String(currentTime);
+    };
+    for (const type of ['emptied', 'playing']) addEventListener(type, note, { capture: true });
+  });
+  const button = (name: string | RegExp) => phone.page.getByRole('button', { name, exact: true });
+  const video = () =>
+    phone.page.locator('video').evaluate((element: HTMLVideoElement) => {
+      const { currentTime, paused, playbackRate, src, dataset } = element;
+      return { currentTime, paused, playbackRate, src, from: Number(dataset.from) };
+    });
+  return {
+    button,
+    video,
+    /** By keyboard, which also reaches the controls that have faded. */
+    press: (name: string | RegExp) => button(name).press('Enter'),
+    shown: (text: string | RegExp) =>
+      phone.page.getByText(text).filter({ visible: true }).first().waitFor(),
+    async playsPast(second: number) {
+      const reached = async () => {
+        const { from, currentTime } = await video();
+        return currentTime > Math.max(from, second);
+      };
+      await expect.poll(reached, POLL).toBe(true);
+      return video();
+    },
+    /** Really plays to a second, as fast as the browser can, and pauses there. */
+    hurryTo: (second: number) =>
+      phone.page.locator('video').evaluate(async (element: HTMLVideoElement, target) => {
+        while (element.currentTime < target) {
+          element.playbackRate = target - element.currentTime > 8 ? 8 : 2;
+          await new Promise((resolve) => setTimeout(resolve, 20));
+        }
+        element.pause();
+      }, second),
+  };
+}
+
+async function expectAccessible(phone: Phone, name: string): Promise<void> {
+  await expect.poll(() => accessibilityViolations(phone.page), POLL).toEqual([]);
+  expect(await clippedText(phone.page)).toEqual([]);
+  await phone.screenshot(`player-${name}`);
+}
+
+test('acceptance check 2: watching a 10-minute class to 9:05 ticks it and raises the discipline', async () => {
+  const server = await testCollege();
+  const { student, discipline, trees, watchElsewhere } = await enrolInDemo(server);
+  await watchElsewhere(trees.id, [0, 525]);
+  const phone = await testPhone(server);
+  const { button, press, shown, playsPast, hurryTo } = await playerOn(phone);
+  await phone.signIn(student);
+  await phone.open(`/discipline/${discipline.id}`);
+  await shown('0 of 4 classes · 0%');
+
+  await button(/Binary search trees.*87% played/).click();
+  await playsPast(525);
+  await hurryTo(545);
+  await press('Back');
+  await button(/Binary search trees.*, watched/).waitFor();
+  await shown('1 of 4 classes · 25%');
+});
+
+test('acceptance check 3: a class left at 4:12 continues there, on a new phone and offline too', async () => {
+  const server = await testCollege();
+  const { student, trees, watchElsewhere, onServer } = await enrolInDemo(server);
+  await watchElsewhere(trees.id, [0, 245]);
+  const phone = await testPhone(server);
+  const { button, press, shown, playsPast, hurryTo } = await playerOn(phone);
+  await phone.signIn(student);
+  await button(/^Continue/).click();
+  await playsPast(245);
+  await hurryTo(252);
+  await press('Back');
+  const leftAt = /Continue.*Binary search trees.*4:1[23] of 10:00/;
+  await button(leftAt).click();
+  expect([252, 253]).toContain(Math.floor((await playsPast(0)).from));
+  await press('Pause');
+  await button('Download').click();
+  await shown('Downloaded');
+
+  await expect.poll(async () => (await onServer())[0].maxWatchedSec, POLL).toBeGreaterThan(251);
+  const other = await testPhone(server);
+  await other.signIn(student);
+  await other.page.getByRole('button', { name: /^Continue.*4:1\d of 10:00/ }).waitFor();
+
+  await phone.setOffline(true);
+  await phone.relaunch();
+  await button(/^Continue/).click();
+  const { from, src } = await playsPast(0);
+  expect(src).toMatch(/^blob:/);
+  expect(from).toBeGreaterThanOrEqual(252);
+  expect(from).toBeLessThan(262);
+});
+
+test('acceptance check 4: a class downloaded and never opened works in airplane mode', async () => {
+  const server = await testCollege();
+  const { student, discipline, trees } = await enrolInDemo(server);
+  const phone = await testPhone(server, { theme: 'dark' });
+  const { button, press, shown, playsPast } = await playerOn(phone);
+  await phone.signIn(student);
+  await phone.open(`/discipline/${discipline.id}`);
+  await button(/^Download Binary search trees/).click();
+  await button(/^Downloaded/).waitFor();
+  await phone.setOffline(true);
+  const page = await phone.relaunch(`/discipline/${discipline.id}`);
+
+  await button(/^3, Binary search trees/).click();
+  await playsPast(0);
+  await press('Show captions');
+  await page.getByTestId('caption').waitFor();
+  const summary = page.frameLocator('iframe[title="Class summary"]');
+  await summary.getByText('The ordering rule').waitFor();
+  const image = summary.locator('img').first();
+  await expect.poll(async () => (await image.boundingBox())?.height, POLL).toBeGreaterThan(50);
+  await press('Pause');
+  await expectAccessible(phone, 'offline');
+
+  await page.getByRole('tab', { name: /^Exercises/ }).click();
+  await button(/^Quiz/).click();
+  await shown(/1 of 5/);
+  await page.goBack();
+
+  await page.getByRole('slider').press('End');
+  await press('Play');
+  await shown(/The next class, .*, isn't downloaded/);
+  await expectAccessible(phone, 'ended');
+  await button('All classes').click();
+  await button(new RegExp(`^3, ${trees.title}`)).waitFor();
+  expect(page.url()).toContain(`/discipline/${discipline.id}`);
+});
+
+test('a stream survives an expired link, and an error offers Retry and the download', async () => {
+  let aheadMs = 0;
+  const server = await testCollege({ now: () => Date.now() + aheadMs });
+  const { student, trees } = await enrolInDemo(server);
+  const link = await startVideoLink(server);
+  onTestFinished(() => link.close());
+  const phone = await testPhone(link);
+  const { button, press, shown, playsPast, video } = await playerOn(phone);
+  const page = await phone.signIn(student);
+  const MEDIA = '**/api/media/**';
+
+  await page.route(MEDIA, (route) => route.fulfill({ status: 500 }));
+  await phone.open(`/class/${trees.id}?at=5`);
+  await shown("Couldn't load the class");
+  await expectAccessible(phone, 'error');
+  await page.unroute(MEDIA);
+  link.holdAtBytes = 1_000_000;
+  await press('Retry');
+  const first = await playsPast(5);
+
+  aheadMs = 7 * HOUR;
+  const refused = page.waitForResponse((response) => response.status() === 403);
+  for (let minute = 0; minute < 6; minute += 1) await page.getByRole('slider').press('PageUp');
+  await refused;
+  link.holdAtBytes = Infinity;
+  await expect.poll(async () => (await video()).src, POLL).not.toBe(first.src);
+  const renewed = await playsPast(first.currentTime + 361);
+  expect(renewed.from).toBeGreaterThanOrEqual(365);
+  expect(await button('Retry').count()).toBe(0);
+
+  await button('Download').click();
+  await shown('Downloaded');
+  await page.route(MEDIA, (route) => route.fulfill({ status: 500 }));
+  await page.locator('video').evaluate((element: HTMLVideoElement) => (element.src += '&lost'));
+  await button('Play downloaded copy').click();
+  await expect.poll(async () => (await video()).src, POLL).toMatch(/^blob:/);
+  expect((await playsPast(renewed.currentTime)).from).toBeGreaterThan(renewed.currentTime - 1);
+});
+
+test('the controls work by touch and keyboard on a small phone with large text', async () => {
+  const server = await testCollege();
+  const course = await server.addCourse({ everyClass: { video: await videoOf(600) } });
+  const [first] = course.disciplines[0]!.classes;
+  const student = await server.addStudent();
+  const phone = await testPhone(server, { width: 320, height: 568, textScale: 2 });
+  const { button, press, shown, playsPast, video } = await playerOn(phone);
+  const page = await phone.signIn(student);
+  const bar = page.getByRole('slider', { name: 'Position' });
+  const second = async () => Number(await bar.getAttribute('aria-valuenow'));
+
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = () => {
+      HTMLMediaElement.prototype.play = play;
+      return Promise.reject(new DOMException('Autoplay is barred.', 'NotAllowedError'));
+    };
+  });
+  await phone.open(`/class/${first!.id}`);
+  await button('Play').waitFor();
+  await expectAccessible(phone, 'large-text');
+
+  const box = (await bar.boundingBox())!;
+  await page.mouse.move(box.x + 5, box.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width / 2, box.y + 20, { steps: 3 });
+  expect((await video()).currentTime).toBe(0);
+  await page.mouse.up();
+  const middle = await second();
+  expect(Math.abs(middle - 300)).toBeLessThan(10);
+  await button('Forward 10 seconds').tap();
+  await bar.press('ArrowRight');
+  await button('Back 10 seconds').tap();
+  expect(await second()).toBe(middle + 10);
+
+  const api = await server.signIn(student);
+  const updatedAt = new Date().toISOString();
+  await api('PUT', `/progress/${first!.id}`, {
+    positionSec: 90,
+    playedRanges: [[0, 90]],
+    updatedAt,
+  });
+  await phone.setConnection('cellular');
+  await shown('You stopped at 1:30 on another device.');
+  expect(await second()).toBe(middle + 10);
+  await button('Go to 1:30').tap();
+  expect([await second(), await page.getByTestId('watched-part').count()]).toEqual([90, 1]);
+
+  await button('Speed, 1×').tap();
+  await page.getByRole('radio', { name: '2×' }).tap();
+  await button('Play').tap();
+  expect((await playsPast(91)).playbackRate).toBe(2);
+  const opacity = () =>
+    bar.evaluate((element) => element.checkVisibility({ opacityProperty: true }));
+  await expect.poll(opacity, POLL).toBe(false);
+  await bar.focus();
+  await expect.poll(opacity, POLL).toBe(true);
+
+  await press('Fullscreen');
+  await page.getByRole('tab', { name: 'Summary' }).waitFor({ state: 'hidden' });
+  await page.waitForFunction(() => document.fullscreenElement);
+  await page.evaluate(() => document.exitFullscreen());
+  await page.getByRole('tab', { name: 'Summary' }).waitFor();
+  expect((await video()).paused).toBe(false);
+
+  await bar.press('End');
+  await shown('Not complete yet');
+  await expectAccessible(phone, 'large-text-ended');
+  await button('Next class').tap();
+  await page.getByRole('heading', { name: 'Class 1.2' }).waitFor();
+  expect((await playsPast(0)).playbackRate).toBe(2);
+});
+
+test.skipIf(!SAMPLES_DIR)(
+  'a course of real recordings plays, resumes, downloads and updates',
+  async () => {
+    const folder = await mkdtemp(join(tmpdir(), 'lectern-course-'));
+    onTestFinished(() => rm(folder, { recursive: true }));
+    const videos = { Slide: 'slide-moov-at-end.mp4', Rabbit: 'rabbit-faststart.mp4' };
+    for (const [title, video] of Object.entries(videos)) {
+      await copyFile(join(SAMPLES_DIR!, 'videos', video), join(folder, video));
+      await writeFile(join(folder, `${title}.html`), `<p>About the ${title}.</p>`);
+    }
+    const classes = Object.entries(videos).map(([title, video]) => {
+      return { key: title.toLowerCase(), title, video, summary: `${title}.html` };
+    });
+    const disciplines = [{ key: 'film', title: 'Film', classes }];
+    const course = {
+      key: 'real',
+      title: 'Real',
+      level: 'undergraduate',
+      area: 'Arts',
+      disciplines,
+    };
+    await writeFile(join(folder, 'course.yaml'), JSON.stringify(course));
+
+    const server = await testCollege();
+    const { student, discipline, onServer } = await enrolIn(server, folder, 'real');
+    const phone = await testPhone(server);
+    const { button, press, shown, playsPast, hurryTo } = await playerOn(phone);
+    const row = (title: string) => button(new RegExp(`^\\d, ${title},`));
+    await phone.signIn(student);
+    await phone.open(`/discipline/${discipline.id}`);
+    for (const title of Object.keys(videos)) {
+      await row(title).click();
+      expect((await playsPast(0)).src).toContain('/api/media/');
+      await hurryTo(2);
+      await button('Download').click();
+      await shown('Downloaded');
+      await press('Back');
+    }
+    await expect.poll(onServer, POLL).toHaveLength(2);
+    const progress = await onServer();
+
+    await writeFile(join(folder, 'Rabbit.html'), '<p>More about the Rabbit.</p>');
+    await server.admin('publish', folder);
+    await phone.open(`/discipline/${discipline.id}`);
+    await row('Rabbit').getByText('Update available').waitFor();
+    expect(await phone.page.getByText('Update available').count()).toBe(1);
+    expect(await onServer()).toEqual(progress);
+
+    await phone.installed();
+    await server.stop();
+    await phone.open(`/discipline/${discipline.id}`);
+    for (const title of Object.keys(videos)) {
+      await row(title).click();
+      const { from, src } = await playsPast(0);
+      expect(src).toMatch(/^blob:/);
+      expect(from).toBeGreaterThanOrEqual(2);
+      await press('Back');
+    }
+  },
+);
