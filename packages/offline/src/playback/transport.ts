@@ -109,6 +109,7 @@ export class Transport {
     this.ended = false;
     this.positionSec = this.withinClass(positionSec);
     this.meter.moveTo(this.positionSec);
+    this.feed.forgive();
     if (this.loaded) this.video.seek(this.positionSec);
     this.watchForStall();
     this.playback.saver.note(this.outline(), this.positionSec);

@@ -85,7 +85,7 @@ export class VideoFeed {
     void this.stream();
   }
 
-  /** The video works again, so the next fault is a new one. */
+  /** The video works again or was asked for something else, so the next fault is a new one. */
   forgive(): void {
     this.renewed = false;
   }
