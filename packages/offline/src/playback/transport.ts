@@ -188,6 +188,7 @@ export class Transport {
         this.ended = false;
         this.endWait();
         this.meter.start(this.playback.preferences.speed);
+        this.catchUp();
         return this.watchForStall();
       case 'paused':
         this.save();

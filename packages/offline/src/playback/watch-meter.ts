@@ -21,15 +21,15 @@ interface Run {
 export class WatchMeter {
   positionSec = 0;
   private run: Run | null = null;
-  /** Until a seek lands, readings still show the old position, or zero. */
-  private landing = true;
+  /** Set until a seek lands. Meanwhile readings still show the old position, or zero. */
+  private soughtAtMs: number | null = null;
 
   constructor(private readonly now: () => number) {}
 
   /** The playhead was sent somewhere else. */
   moveTo(positionSec: number): void {
     this.positionSec = positionSec;
-    this.landing = true;
+    this.soughtAtMs = this.now();
     this.forfeit();
   }
 
@@ -52,9 +52,10 @@ export class WatchMeter {
     const advance = positionSec - from;
     const allowanceSec = this.allowanceAt(speed);
     if (!Number.isFinite(advance)) return null;
-    if (this.landing) {
-      if (advance < -LANDING_SEC || advance > Math.max(LANDING_SEC, allowanceSec)) return null;
-      this.landing = false;
+    if (this.soughtAtMs !== null) {
+      const reachSec = this.run ? this.secondsSince(this.soughtAtMs) * speed : 0;
+      if (advance < -LANDING_SEC || advance > LANDING_SEC + reachSec) return null;
+      this.soughtAtMs = null;
     }
 
     this.positionSec = positionSec;
@@ -67,8 +68,12 @@ export class WatchMeter {
 
   private allowanceAt(speed: number): number {
     if (!this.run) return 0;
-    const elapsedSec = Math.max(0, this.now() - this.run.atMs) / SECOND;
-    return this.run.allowanceSec + elapsedSec * Math.max(speed, this.run.speed);
+    const { allowanceSec, atMs } = this.run;
+    return allowanceSec + this.secondsSince(atMs) * Math.max(speed, this.run.speed);
+  }
+
+  private secondsSince(ms: number): number {
+    return Math.max(0, this.now() - ms) / SECOND;
   }
 
   private freshRun(speed: number, allowanceSec = SLACK_SEC): Run {

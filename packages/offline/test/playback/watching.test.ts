@@ -76,6 +76,16 @@ describe('completion', () => {
 });
 
 describe('resuming', () => {
+  it('follows a video whose start a busy phone reports late', async () => {
+    const { watch, clock } = await openClassroom();
+    const { video, transport } = await watch({ stuck: true, atSec: 200 });
+    await clock.advance(4_000);
+    Object.assign(video, { positionSec: 203, playing: true });
+    video.emit({ kind: 'playing' });
+    await video.run(2);
+    expect(transport.positionSec).toBe(205);
+  });
+
   it('stores nothing for a class that is opened and never plays', async () => {
     const { watch, stored, phone } = await openClassroom();
     const { video, leave } = await watch({ stuck: true, atSec: 200 });

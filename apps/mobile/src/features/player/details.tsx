@@ -3,11 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NoContent } from '@/features/class-content';
 import { DownloadButton } from '@/features/downloads';
 import { AddToReviewButton } from '@/features/review';
 import { SummaryView } from '@/features/summary';
 import { useEngine } from '@/shell';
-import { Segmented, size, space, StateView, Text } from '@/ui';
+import { Segmented, size, space, Text } from '@/ui';
 import { Exercises } from './exercises';
 import { Notices } from './notices';
 
@@ -19,16 +20,9 @@ const READING_HEIGHT = 280;
 const Material = observer(function Material({ opened, tab }: { opened: OpenClass; tab: Tab }) {
   const { material } = opened;
   const { outcome } = material;
-  if (!outcome) return <StateView kind="loading" />;
-  if (outcome.kind !== 'ok') {
-    const offline = outcome.kind === 'offline';
+  if (outcome?.kind !== 'ok') {
     return (
-      <StateView
-        kind={offline ? 'offline' : 'error'}
-        title={offline ? "You're offline" : `Couldn't load the ${tab}`}
-        message={offline ? 'Download a class to study it with no connection.' : outcome.message}
-        action={{ label: 'Try again', onPress: () => void material.load() }}
-      />
+      <NoContent failure={outcome} subject={`the ${tab}`} onRetry={() => void material.load()} />
     );
   }
   if (tab === 'exercises') return <Exercises content={outcome.value} />;

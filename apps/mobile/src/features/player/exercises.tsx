@@ -1,6 +1,7 @@
 import type { ClassContent } from '@lectern/domain';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
+import { EssayRow } from '@/features/essay';
 import { useEngine } from '@/shell';
 import { IconTile, ListRow, plural, StateView } from '@/ui';
 
@@ -32,6 +33,9 @@ export const Exercises = observer(function Exercises({ content }: { content: Cla
           onPress={() => router.push(`/quiz/${id}`)}
         />
       )}
+      {exercises.map((exercise) => (
+        <EssayRow key={exercise.id} exercise={exercise} />
+      ))}
     </>
   );
 });

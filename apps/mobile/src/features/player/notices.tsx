@@ -15,7 +15,7 @@ export const Notices = observer(function Notices({ opened }: { opened: OpenClass
         <Banner
           tint="danger"
           message={SAVE_FAILED}
-          action={{ label: 'Try now', onPress: () => void saver.flush() }}
+          action={{ label: 'Try again', onPress: () => void saver.flush() }}
         />
       )}
       {positionElsewhere !== null && (

@@ -149,7 +149,7 @@ test('a source that is replaced and loaded can still fail, and Retry seeks after
   expect(await screen.findByText("Couldn't load the class")).toBeVisible();
 
   loading.outcome = 'ready';
-  await press('Retry');
+  await press(/Retry/);
   await waitFor(() => expect(player.playing).toBe(true));
   expect([players.length, player.log.sources.length, player.currentTime]).toEqual([1, 3, 260]);
 });

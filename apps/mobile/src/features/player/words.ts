@@ -1,7 +1,7 @@
+import { failures } from '@lectern/offline';
 import type { Trouble } from '@lectern/offline/playback';
 
-export const SAVE_FAILED =
-  "Couldn't save your progress on this phone. Free some space and keep the app open: it will try again.";
+export const SAVE_FAILED = `Your progress isn't saved yet. ${failures.notStored.message}`;
 
 /** Why a class will not play, and what to do about it. */
 export function explain(trouble: Trouble): string {
