@@ -105,6 +105,23 @@ test('settings changed offline are kept and synced, and quiet hours hold the rem
   await notification().getByText('Time to study').waitFor();
 });
 
+test('essay feedback is announced after a sync, and opens the essay', async () => {
+  const { server, course, student, phone, pass, button } = await evening({
+    everyClass: { essays: 1 },
+  });
+  const { exercises } = await server.classContent(course.disciplines[0]!.classes[0]!.id);
+  const api = await server.signIn(student);
+  const essay = { exerciseId: exercises[0]!.id, text: 'An essay of more than twenty characters.' };
+  const { id } = (await api('PUT', `/essays/${crypto.randomUUID()}`, essay)).body;
+  await api('POST', `/essays/${id}/submit`);
+  await server.admin('feedback', id, 'Well argued.');
+
+  await pass(6 * MINUTE);
+  await button('Open essay').click();
+  await phone.page.getByText('Well argued.').waitFor();
+  expect(new URL(phone.page.url()).pathname).toBe(`/essay/${essay.exerciseId}`);
+});
+
 test('a new class is announced, and all fits a small phone at 200% text', async () => {
   const small = { width: 320, height: 640, textScale: 2, theme: 'dark' } as const;
   const { server, phone, notification, button } = await evening({ key: 'growing' }, small);

@@ -285,6 +285,25 @@ describe('news', () => {
       expect(news()).toHaveLength(calls);
     }
   });
+
+  test('essay feedback is announced once and leads to the essay', async () => {
+    const { server, student, classes, addPhone } = await openCampus({ everyClass: { essays: 1 } });
+    const phone = await addPhone();
+    const api = await server.signIn(student);
+    const exerciseId = (await server.classContent(classes[0]!.id)).exercises[0]!.id;
+    const body = { exerciseId, text: 'An essay of more than twenty characters.' };
+    const { id } = (await api('PUT', `/essays/${crypto.randomUUID()}`, body)).body;
+    await api('POST', `/essays/${id}/submit`);
+    await phone.sync();
+    expect(phone.reminderFakes.shown).toEqual([]);
+
+    await server.admin('feedback', id, 'Well argued.');
+    await phone.sync();
+    await relaunch(phone);
+    expect(phone.reminderFakes.shown).toMatchObject([{ text: { kind: 'feedback', exerciseId } }]);
+    expect(phone.reminderFakes.delivered).toHaveLength(1);
+    expect((await addPhone()).reminderFakes.shown).toEqual([]);
+  });
 });
 
 describe('settings', () => {

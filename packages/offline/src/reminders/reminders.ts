@@ -1,9 +1,4 @@
-import {
-  defaultPrefs,
-  type EssaySubmission,
-  type NotificationPrefs,
-  type PrefsWrite,
-} from '@lectern/domain';
+import { defaultPrefs, type NotificationPrefs, type PrefsWrite } from '@lectern/domain';
 import { isQuiet, snoozed, type Notice, type NoticeText } from '@lectern/domain/reminders';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { Core, Feature } from '../core';
@@ -36,7 +31,7 @@ export class Reminders implements Feature {
 
   constructor(
     private readonly core: Core,
-    private readonly essays: Essays & { all?: EssaySubmission[] },
+    private readonly essays: Essays,
   ) {
     this.records = core.queue.register(prefsRecords(core.account.student.id, core.api));
     this.notifier = new Notifier(core, ({ text }) => this.buttonsFor(text));
@@ -109,7 +104,7 @@ export class Reminders implements Feature {
   }
 
   afterSync(): Promise<void> {
-    return this.planner.announce(this.essays.all ?? []);
+    return this.planner.announce(this.essays.all);
   }
 
   stop(): Promise<void> {

@@ -1,5 +1,6 @@
 import type { PrefsWrite } from '@lectern/domain';
 import { isQuietTime } from '@lectern/domain/reminders';
+import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CoursePending, SyncNotices } from '@/features/course';
@@ -28,7 +29,7 @@ const Settings = observer(function Settings(): ReactElement {
   function save(change: PrefsWrite): void {
     reminders.savePrefs(change).catch((error: unknown) => {
       report(error);
-      showToast("Couldn't save on this phone. Free some space, then try again.", { error: true });
+      showToast(failures.notStored.message, { error: true });
     });
   }
   const field = <Name extends keyof PrefsWrite>(name: Name) => ({
