@@ -1,3 +1,4 @@
+import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useEngine } from '@/shell';
@@ -12,7 +13,7 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
 
   function showFailure(error: unknown): void {
     report(error);
-    showToast("Couldn't save on this phone. Free some space, then try again.", { error: true });
+    showToast(failures.notStored.message, { error: true });
   }
 
   return (

@@ -33,6 +33,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       maintainVisibleContentPosition={FREE_POSITION}
       // The web's default is twice this, which slows a screen's first paint.
       drawDistance={250}
+      overrideProps={WHOLE_SCREEN_AT_ONCE}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         header ? <View style={[styles.header, topmost && styles.topmost]}>{header}</View> : null
@@ -45,6 +46,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
 }
 
 const FREE_POSITION = { disabled: true };
+
+// By default the first rows are drawn two at a time, with a layout after each pair.
+const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.lg },
