@@ -79,8 +79,11 @@ test('acceptance check 5: answers to a downloaded class are graded offline and s
   await shown(page, '2 of 3 correct').waitFor();
   expect((await recordsOf(server, student)).answers).toEqual([]);
 
-  await phone.relaunch();
+  const progress = await phone.relaunch('/progress');
+  await shown(progress, '3 answers not synced yet').waitFor();
   await phone.setOffline(false);
+  await shown(progress, 'All answers synced').waitFor();
+  await shown(progress, '66%').waitFor();
   const grades = async () =>
     (await recordsOf(server, student)).answers
       .map(({ correct }: { correct: boolean }) => correct)
@@ -256,7 +259,7 @@ test('a quiz that is not downloaded says so offline, and loads on a retry', asyn
   await phone.signIn(student);
   await phone.setOffline(true);
   const page = await phone.open(`/quiz/${classId}`);
-  await shown(page, 'Connect to get these questions.').waitFor();
+  await shown(page, 'Connect to get the questions.').waitFor();
   await phone.setOffline(false);
   await button(page, 'Try again').click();
   expect(await page.getByRole('heading', { name: /^Question/ }).innerText()).toBe(

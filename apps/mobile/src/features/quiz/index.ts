@@ -4,4 +4,4 @@ export { QuestionStep } from './question-step';
 export { QuizScreen } from './quiz-screen';
 export { StepScreen, type StepFrame } from './step-screen';
 export { previewOf, type Preview } from './text-blocks';
-export { NOT_SAVED, useSave } from './use-save';
+export { useSave } from './use-save';

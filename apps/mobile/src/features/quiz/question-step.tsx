@@ -6,7 +6,7 @@ import { Banner, Button, Card, Icon, space, Text } from '@/ui';
 import { letterOf, OptionRow } from './option-row';
 import { QuestionText } from './question-text';
 import { type StepFrame, StepScreen, type StepScroller } from './step-screen';
-import { NOT_SAVED, useSave } from './use-save';
+import { useSave } from './use-save';
 
 /** How much of the options stays in view above the explanation. */
 const OPTIONS_IN_VIEW = 220;
@@ -26,7 +26,7 @@ interface QuestionStepProps {
 export function QuestionStep(props: QuestionStepProps): ReactElement {
   const { question, frame, nextLabel, onNext, children } = props;
   const { answers } = useEngine();
-  const { failed, save } = useSave();
+  const { failure, save } = useSave();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
   const [correct, setCorrect] = useState<boolean | null>(null);
   const scroller = useRef<StepScroller>(null);
@@ -56,7 +56,7 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
   const footer =
     correct === null ? (
       <>
-        {failed && <Banner tint="danger" message={NOT_SAVED} />}
+        {failure && <Banner tint="danger" message={failure} />}
         <Button
           label="Submit answer"
           disabled={chosenIndex === null}

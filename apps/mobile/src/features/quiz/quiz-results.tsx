@@ -5,7 +5,7 @@ import { useEngine } from '@/shell';
 import { Banner, Button, Card, IconTile, plural, ProgressBar, Screen, Text } from '@/ui';
 import { PreviewRow } from './preview-row';
 import { previewOf } from './text-blocks';
-import { NOT_SAVED, useSave } from './use-save';
+import { useSave } from './use-save';
 
 interface QuizResultsProps {
   content: ClassContent;
@@ -18,7 +18,7 @@ interface QuizResultsProps {
 export const QuizResults = observer(function QuizResults(props: QuizResultsProps): ReactElement {
   const { content, grades, onRepeat, onLeave } = props;
   const { answers, device, review } = useEngine();
-  const { failed, save } = useSave();
+  const { failure, save } = useSave();
   const [added, setAdded] = useState<number | null>(null);
   const missedIds = content.questions.filter((_, index) => !grades[index]).map(({ id }) => id);
   const right = grades.length - missedIds.length;
@@ -48,8 +48,8 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
           onPress={() => save(addMissed)}
         />
       )}
-      {failed && <Banner tint="danger" message={NOT_SAVED} />}
-      {!failed && added !== null && <Banner message={describeAdded(added)} icon="bookmark" />}
+      {failure && <Banner tint="danger" message={failure} />}
+      {!failure && added !== null && <Banner message={describeAdded(added)} icon="bookmark" />}
       {content.questions.map(({ id, stem }, index) => (
         <PreviewRow
           key={id}

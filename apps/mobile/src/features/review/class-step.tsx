@@ -2,7 +2,7 @@ import type { ReviewEntry, RoundResult } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { NOT_SAVED, type StepFrame, StepScreen, useSave } from '@/features/quiz';
+import { type StepFrame, StepScreen, useSave } from '@/features/quiz';
 import { useEngine } from '@/shell';
 import { Banner, Button, Card, Text } from '@/ui';
 import { EntryTile } from './entry-tile';
@@ -21,7 +21,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
   const { entry, frame, onFinish } = props;
   const { item } = entry;
   const { review } = useEngine();
-  const { failed, save } = useSave();
+  const { failure, save } = useSave();
   const [opened, setOpened] = useState(false);
   const opens = review.canOpen(entry);
   const obstacle = describeObstacle(entry);
@@ -37,7 +37,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
 
   const footer = (
     <>
-      {failed && <Banner tint="danger" message={NOT_SAVED} />}
+      {failure && <Banner tint="danger" message={failure} />}
       {(opens || opened) && (
         <Button
           label="Mark reviewed"

@@ -2,7 +2,7 @@ import { limits, textSchema } from '@lectern/domain';
 import type { ReviewEntry } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
-import { NOT_SAVED, useSave } from '@/features/quiz';
+import { useSave } from '@/features/quiz';
 import { useEngine } from '@/shell';
 import { Banner, Button, Sheet, SheetAction, TextField } from '@/ui';
 import { openEntry } from './navigation';
@@ -19,7 +19,7 @@ interface EntrySheetProps {
 /** What can be done with one item. Writing its note takes over the same sheet. */
 export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   const { review } = useEngine();
-  const { failed, save } = useSave();
+  const { failure, save } = useSave();
   const [draft, setDraft] = useState<string | null>(null);
   const problem = noteSchema.safeParse(draft ?? '').error?.issues[0]?.message;
 
@@ -51,7 +51,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
             multiline
             label="What to remember"
             hint={`Up to ${limits.noteCharacters} characters.`}
-            error={problem ?? (failed ? NOT_SAVED : null)}
+            error={problem ?? failure}
             value={draft}
             onChangeText={setDraft}
           />

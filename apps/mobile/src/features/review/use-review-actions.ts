@@ -1,5 +1,5 @@
+import { failures } from '@lectern/offline';
 import type { ReviewRef } from '@lectern/offline/review';
-import { NOT_SAVED } from '@/features/quiz';
 import { useEngine } from '@/shell';
 import { formatClock, showToast } from '@/ui';
 import { describeDue } from './wording';
@@ -16,7 +16,7 @@ export function useReviewActions(): ReviewActions {
   const attempt = (change: Promise<void>): void => {
     change.catch((error: unknown) => {
       report(error);
-      showToast(NOT_SAVED, { error: true });
+      showToast(failures.notStored.message, { error: true });
     });
   };
 
