@@ -32,12 +32,12 @@ test('camera and gallery photos reach the server within its limits, and leave no
   const { open, submit } = await prepareEssay();
   await open();
   Object.assign(picker, { allowsCamera: true, uris: ['file:///shot.heic'] });
-  await press('Take photo');
+  await press(/Take photo/);
   await screen.findByText('Photos (1 of 3)');
   picker.uris = ['file:///a.jpg', 'file:///b.jpg', 'file:///c.jpg'];
-  await press('From gallery');
+  await press(/From gallery/);
   await screen.findByText('Photos (3 of 3)');
-  expect(screen.queryByRole('button', { name: 'From gallery' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /From gallery/ })).toBeNull();
 
   expect((await submit()).photoKeys).toHaveLength(3);
   expect((await screen.findByLabelText('Photo 1')).props.source.headers.Authorization).toMatch(
@@ -50,7 +50,7 @@ test('a denied camera leaves a text-only essay', async () => {
   const { open, submit } = await prepareEssay();
   await open();
   Object.assign(picker, { allowsCamera: false, cameraGranted: false });
-  await press('Take photo');
+  await press(/Take photo/);
   await screen.findByText(/may not use the camera/);
   expect(await submit()).toMatchObject({ status: 'submitted', photoKeys: [] });
 });

@@ -86,7 +86,10 @@ function checkConverged(world: World, phone: Traveller, stored: Changes): void {
     const row = stored.progress.find(({ classId }) => classId === id);
     assert.deepEqual(progress.of(id), row, 'progress converged');
     const wanted = phone.wanted.valuesOf(id).map(Boolean);
-    assert.ok(wanted.includes(downloads.playsOffline(id)), 'a download vanished or never ended');
+    assert.ok(
+      wanted.includes(downloads.playsOffline(id)),
+      `a download vanished or never ended: ${JSON.stringify(downloads.of(id))}`,
+    );
   }
   assert.deepEqual(downloads.queuedIds, [], 'the downloads finished');
   assert.equal(downloads.totalBytes, phone.downloadFakes.usedBytes, 'the total and the disk agree');
