@@ -6,6 +6,6 @@ export type Sharing = 'offered' | 'copied';
 
 /** Hands a link to one of the app's screens to the student. Rejects if it could not. */
 export async function shareLink(path: string, query: string): Promise<Sharing> {
-  await Share.share({ message: createURL(path) + query });
+  await Share.share({ message: createURL(path.replace(/^\//, '')) + query });
   return 'offered';
 }

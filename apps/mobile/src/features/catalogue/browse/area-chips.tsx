@@ -1,5 +1,5 @@
 import type { AreaCount } from '@lectern/offline/catalogue';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Chip, ChipRow, formatCount, plural } from '@/ui';
 
 /** Up to this many areas all get a chip. Beyond it, the largest do and a sheet has the rest. */
@@ -37,7 +37,7 @@ function shortened(name: string): string {
     .trimEnd()}…`;
 }
 
-export function AreaChips(props: AreaChipsProps): ReactElement {
+export const AreaChips = memo(function AreaChips(props: AreaChipsProps): ReactElement {
   const { areas, chosen, onToggle, onShowAll } = props;
   return (
     <ChipRow>
@@ -61,4 +61,4 @@ export function AreaChips(props: AreaChipsProps): ReactElement {
       ))}
     </ChipRow>
   );
-}
+});

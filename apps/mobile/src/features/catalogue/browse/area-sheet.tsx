@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

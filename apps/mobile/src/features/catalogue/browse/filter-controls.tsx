@@ -1,8 +1,17 @@
 import { type Level, levelSchema } from '@lectern/domain';
 import { type Browsed, type Filters, isFiltered } from '@lectern/offline/catalogue';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, formatCount, formatLevel, plural, Segmented, space, Text } from '@/ui';
+import {
+  Button,
+  formatCount,
+  formatLevel,
+  plural,
+  Segmented,
+  space,
+  Text,
+  useTextScale,
+} from '@/ui';
 import { AreaChips } from './area-chips';
 import { AreaSheet } from './area-sheet';
 
@@ -16,22 +25,30 @@ interface FilterControlsProps {
 
 /** Level, areas and order, each choice with the number of courses that it would give. */
 export function FilterControls({ filters, browsed, onChange }: FilterControlsProps): ReactElement {
-  const { levels, areas, courses, preparing } = browsed;
+  const { levels, courses, preparing } = browsed;
+  // After a keystroke the courses are drawn first, and the chips a frame later.
+  const areas = useDeferredValue(browsed.areas);
   const [choosing, setChoosing] = useState(false);
   const chosen = filters.areas;
+  // At large text sizes the segments stack, and each then has room for its count.
+  const beforeCount = useTextScale() < 1.4 ? '\n' : ' ';
   const byTitle = filters.sort === 'title';
 
-  const toggle = (name: string): void =>
-    onChange({
-      areas: chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name],
-    });
+  const openSheet = useCallback(() => setChoosing(true), []);
+  const toggle = useCallback(
+    (name: string) =>
+      onChange({
+        areas: chosen.includes(name) ? chosen.filter((other) => other !== name) : [...chosen, name],
+      }),
+    [chosen, onChange],
+  );
   const segment = (
     value: Level | null,
     name: string,
     count: number,
   ): { value: Level | null; label: string } => ({
     value,
-    label: `${name}\n${preparing ? '…' : formatCount(count)}`,
+    label: `${name}${beforeCount}${preparing ? '…' : formatCount(count)}`,
   });
 
   return (
@@ -45,7 +62,7 @@ export function FilterControls({ filters, browsed, onChange }: FilterControlsPro
         ]}
         onChange={(level) => onChange({ level })}
       />
-      <AreaChips {...{ areas, chosen }} onToggle={toggle} onShowAll={() => setChoosing(true)} />
+      <AreaChips {...{ areas, chosen }} onToggle={toggle} onShowAll={openSheet} />
       <View style={styles.summary}>
         <Text
           testID="course-count"

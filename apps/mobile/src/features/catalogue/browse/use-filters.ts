@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { type FilterParams, filtersIn, paramsOf, queryStringOf } from '../filter-link';
 
 /** Changing the address redraws the navigators, and Safari limits how often it may happen. */
-const SETTLE_MS = 400;
+const SETTLE_MS = 700;
 
 export interface FilterState {
   filters: Filters;

@@ -27,10 +27,11 @@ export function CourseIntro({
   course: CatalogueCourse;
   own: boolean;
 }): ReactElement {
-  const modest = useTextScale() > 1.4 || course.title.length > LONG_TITLE_CHARACTERS;
+  const roomy = useTextScale() < 1.4;
+  const modest = !roomy || course.title.length > LONG_TITLE_CHARACTERS;
   return (
     <>
-      <IconTile icon={subjectIcon(course)} size={56} />
+      {roomy && <IconTile icon={subjectIcon(course)} size={56} />}
       <Text role="heading" variant={modest ? 'title' : 'display'}>
         {course.title}
       </Text>

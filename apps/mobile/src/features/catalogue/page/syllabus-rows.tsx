@@ -14,6 +14,7 @@ import {
   ProgressBar,
   space,
   Text,
+  useTextScale,
 } from '@/ui';
 
 export type SyllabusLine =
@@ -54,6 +55,7 @@ interface SyllabusRowProps {
 export const SyllabusRow = observer(function SyllabusRow(props: SyllabusRowProps): ReactElement {
   const { line, open, onToggle } = props;
   const { progress } = useEngine();
+  const roomy = useTextScale() < 1.4;
   if (line.kind === 'title') {
     return <ListRow title={line.title} leading={<IconTile text={line.order} tint="neutral" />} />;
   }
@@ -82,7 +84,7 @@ export const SyllabusRow = observer(function SyllabusRow(props: SyllabusRowProps
   }
   return (
     <Card aria-expanded={unfolded} onPress={() => onToggle(id)} style={styles.discipline}>
-      <IconTile text={order} tint="neutral" />
+      {roomy && <IconTile text={order} tint="neutral" />}
       <View style={styles.words}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" tone="muted">{`${count} · ${formatMinutes(seconds)}`}</Text>
@@ -111,7 +113,7 @@ function ClosedClass({ outline }: { outline: ClassOutline }): ReactElement {
 
 const styles = StyleSheet.create({
   discipline: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   bar: { marginTop: 6 },
   indented: { paddingLeft: space.lg },
   closed: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm, paddingRight: space.lg },
