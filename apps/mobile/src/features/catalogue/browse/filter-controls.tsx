@@ -10,6 +10,7 @@ import {
   Segmented,
   space,
   Text,
+  LARGE_TEXT,
   useTextScale,
 } from '@/ui';
 import { AreaChips } from './area-chips';
@@ -31,7 +32,7 @@ export function FilterControls({ filters, browsed, onChange }: FilterControlsPro
   const [choosing, setChoosing] = useState(false);
   const chosen = filters.areas;
   // At large text sizes the segments stack, and each then has room for its count.
-  const beforeCount = useTextScale() < 1.4 ? '\n' : ' ';
+  const beforeCount = useTextScale() <= LARGE_TEXT ? '\n' : ' ';
   const byTitle = filters.sort === 'title';
 
   const openSheet = useCallback(() => setChoosing(true), []);

@@ -11,6 +11,7 @@ import {
   IconTile,
   space,
   Text,
+  LARGE_TEXT,
   useTextScale,
 } from '@/ui';
 import { subjectIcon } from '../subject-icon';
@@ -27,7 +28,7 @@ export function CourseIntro({
   course: CatalogueCourse;
   own: boolean;
 }): ReactElement {
-  const roomy = useTextScale() < 1.4;
+  const roomy = useTextScale() <= LARGE_TEXT;
   const modest = !roomy || course.title.length > LONG_TITLE_CHARACTERS;
   return (
     <>

@@ -14,6 +14,7 @@ import {
   ProgressBar,
   space,
   Text,
+  LARGE_TEXT,
   useTextScale,
 } from '@/ui';
 
@@ -55,7 +56,7 @@ interface SyllabusRowProps {
 export const SyllabusRow = observer(function SyllabusRow(props: SyllabusRowProps): ReactElement {
   const { line, open, onToggle } = props;
   const { progress } = useEngine();
-  const roomy = useTextScale() < 1.4;
+  const roomy = useTextScale() <= LARGE_TEXT;
   if (line.kind === 'title') {
     return <ListRow title={line.title} leading={<IconTile text={line.order} tint="neutral" />} />;
   }
