@@ -1,6 +1,7 @@
-import { Dictionary, type Guess } from './dictionary';
+import { Dictionary } from './dictionary';
 import { NO_MARKS, type Marks } from './marks';
 import { documentsWithAll } from './matching';
+import { asTyped, withLetterSlips, withSpaceSlips, type Reading } from './readings';
 import { forEachInSlices } from './slices';
 import { termsOf, wordsOf } from './words';
 
@@ -56,24 +57,32 @@ export class SearchIndex<Document> {
     const words = termsOf(query).slice(0, QUERY_WORDS);
     if (words.length === 0) return { documents: this.documents, marks: NO_MARKS };
 
-    const completions = words.map((word) => this.dictionary.completions(word));
-    const exact = this.match(words, completions);
+    const typed = asTyped(this.dictionary, words);
+    const exact = this.match(typed);
     if (exact.some(({ titled }) => titled)) {
       const marks = { ...NO_MARKS, prefixes: words };
       return { documents: this.arrange(exact, order), marks };
     }
 
-    const { matches, corrected } = this.matchWithSlips(words, completions, exact.length === 0);
     const best = new Map(exact.map((match) => [match.document, match]));
-    for (const match of matches) {
+    const corrected = new Set<string>();
+    const weigh = (reading: Reading): Match[] => {
       // Beside real matches, a guess is worth showing only when it names a title.
-      if (exact.length > 0 && !match.titled) continue;
-      const score = match.score + SLIPPED;
-      const held = best.get(match.document);
-      if (!held || score > held.score) best.set(match.document, { ...match, score });
+      const matches = this.match(reading).filter(({ titled }) => titled || exact.length === 0);
+      for (const match of matches) {
+        const score = match.score + SLIPPED;
+        const held = best.get(match.document);
+        if (!held || score > held.score) best.set(match.document, { ...match, score });
+      }
+      if (matches.length > 0) for (const term of reading.corrected) corrected.add(term);
+      return matches;
+    };
+    if (words.join('').length >= LONE_SLIP_LETTERS) {
+      const slipped = withLetterSlips(this.dictionary, typed, exact.length === 0).flatMap(weigh);
+      if (!slipped.some(({ titled }) => titled))
+        withSpaceSlips(this.dictionary, words).forEach(weigh);
     }
-    const guessed = matches.some(({ titled }) => titled) || exact.length === 0;
-    const marks = { prefixes: words, corrected: guessed ? corrected : NO_MARKS.corrected };
+    const marks = { prefixes: words, corrected };
     return { documents: this.arrange([...best.values()], order), marks };
   }
 
@@ -86,46 +95,9 @@ export class SearchIndex<Document> {
     });
   }
 
-  private matchWithSlips(
-    words: string[],
-    completions: Guess[][],
-    unfinished: boolean,
-  ): { matches: Match[]; corrected: Set<string> } {
-    const corrected = new Set<string>();
-    if (words.join('').length < LONE_SLIP_LETTERS) return { matches: [], corrected };
-
-    // One word at a time, so that a result never rests on more slips than it must.
-    const corrections = words.map((word, at) =>
-      this.dictionary.corrections(word, unfinished && at === words.length - 1),
-    );
-    const unknown = (at: number): boolean => completions[at]?.length === 0;
-    const suspects = words.map((_, at) => at);
-    const attempts = suspects.some(unknown)
-      ? [suspects.filter(unknown)]
-      : suspects.map((at) => [at]);
-    const matches = attempts.flatMap((slipped) => {
-      const guesses = suspects.map((at) => (slipped.includes(at) ? corrections : completions)[at]!);
-      const found = this.match(words, guesses);
-      if (found.some(({ titled }) => titled || unfinished)) {
-        for (const { entry } of slipped.flatMap((at) => corrections[at]!))
-          corrected.add(entry.term);
-      }
-      return found;
-    });
-    if (matches.some(({ titled }) => titled)) return { matches, corrected };
-
-    const respaced = this.dictionary.respacings(words).flatMap((reading) => {
-      const guesses = reading.map((word) => this.dictionary.completions(word));
-      const found = this.match(reading, guesses);
-      if (found.length > 0) for (const word of reading) corrected.add(word);
-      return found;
-    });
-    return { matches: [...matches, ...respaced], corrected };
-  }
-
-  private match(words: string[], guessesByWord: Guess[][]): Match[] {
+  private match({ words, guesses }: Reading): Match[] {
     const phrase = words.join(' ');
-    return documentsWithAll(guessesByWord, this.titles.length).map((hit) => {
+    return documentsWithAll(guesses, this.titles.length).map((hit) => {
       const { plain, wordCount } = this.titles[hit.document]!;
       const titled = hit.inTitle === words.length;
       const covered = Math.min(hit.inTitle, wordCount) / Math.max(wordCount, words.length);

@@ -29,7 +29,11 @@ export const CourseList = observer(function CourseList(
   ).get();
 
   const view = queryStringOf(filters);
+  const shownView = useRef(view);
   useLayoutEffect(() => {
+    // The router runs a screen's effects again when it comes back from deep in the stack.
+    if (shownView.current === view) return;
+    shownView.current = view;
     if (!list.current?.getAbsoluteLastScrollOffset()) return;
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
