@@ -41,6 +41,7 @@ describe('matching', () => {
     ['a slip in a short word', 'history fo art', 'History of Art'],
     ['a slip that spells another word', 'cooking math', 'Cooking Myth'],
     ['a missing space', 'machinelearning', 'Machine Learning'],
+    ['a space swapped with a letter', 'moderne thics', 'Modern Ethics'],
     ['an extra space', 'micro economics', 'Microeconomics'],
     ['a hyphen', 'object oriented', 'Object-Oriented Design'],
     ["a phone's curly apostrophe", 'women’s', "Women's Studies"],

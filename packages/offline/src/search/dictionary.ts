@@ -36,6 +36,23 @@ function slipsOf(word: string): string[] {
   return [...swapsOf(word), ...edits];
 }
 
+/** Two words whose space was left out, or typed as a letter. */
+function splitsOf(word: string): string[][] {
+  return cutsOf(word).flatMap(([head, tail]) => [
+    [head, tail],
+    [head, tail.slice(1)],
+  ]);
+}
+
+/** What two words were, if the space between them is extra, wrong or swapped with a letter. */
+function rejoinsOf(word: string, next: string): string[][] {
+  return [
+    ...['', ...ALPHABET].map((letter) => [word + letter + next]),
+    [word.slice(0, -1), word.slice(-1) + next],
+    [word + next.charAt(0), next.slice(1)],
+  ];
+}
+
 /**
  * Every term, in MiniSearch's radix tree. Its `MiniSearch` class is not used: that builds
  * several objects for each hit, which is too slow for a first letter that hits everything.
@@ -84,23 +101,18 @@ export class Dictionary {
     return Array.from(found, ([entry, closeness]) => ({ entry, closeness }));
   }
 
-  /** Other readings of the words, for when the slip fell on a space. */
+  /** The words with a space put in, taken out or moved by a letter, where that gives known terms. */
   respacings(words: string[]): string[][] {
-    const known = (term: string): boolean => this.entries.has(term);
+    const allKnown = (terms: string[]): boolean => terms.every((term) => this.entries.has(term));
     return words.flatMap((word, at) => {
       const next = words[at + 1];
-      const replacing = (count: number, terms: string[]): string[] => [
-        ...words.slice(0, at),
-        ...terms,
-        ...words.slice(at + count),
-      ];
-      const splits = cutsOf(known(word) ? '' : word).flatMap(([head, tail]) =>
-        [tail, tail.slice(1)].map((rest) => [head, rest]).filter((pair) => pair.every(known)),
-      );
-      const joins = next ? ['', ...ALPHABET].map((letter) => word + letter + next) : [];
+      const replacing = (count: number, choices: string[][]): string[][] =>
+        choices
+          .filter(allKnown)
+          .map((terms) => [...words.slice(0, at), ...terms, ...words.slice(at + count)]);
       return [
-        ...splits.map((pair) => replacing(1, pair)),
-        ...joins.filter(known).map((joined) => replacing(2, [joined])),
+        ...replacing(1, allKnown([word]) ? [] : splitsOf(word)),
+        ...replacing(2, next ? rejoinsOf(word, next) : []),
       ];
     });
   }

@@ -36,7 +36,7 @@ export function withLetterSlips(
   });
 }
 
-/** Readings with a space put in or taken out. */
+/** Readings with a slip that fell on a space. */
 export function withSpaceSlips(dictionary: Dictionary, words: string[]): Reading[] {
   return dictionary
     .respacings(words)
