@@ -40,7 +40,10 @@ export class Findings {
   }
 
   /** Runs a reader of the file at `place`. A `FileProblem` is recorded and gives undefined. */
-  async attempt<Result>(place: Place, read: () => Promise<Result>): Promise<Result | undefined> {
+  async attempt<Result>(
+    place: Place,
+    read: () => Result | Promise<Result>,
+  ): Promise<Result | undefined> {
     try {
       return await read();
     } catch (error) {

@@ -1,24 +1,32 @@
-import type { Stats } from 'node:fs';
-import { access, constants, readFile, stat } from 'node:fs/promises';
+import { accessSync, constants, readFileSync, type Stats, statSync } from 'node:fs';
 import { FileProblem } from './findings';
 
 export const MB = 1_000_000;
 
 /** The reason for a failed file operation, in a teacher's words. */
-export function explainFileError(error: unknown): string {
+function explainFileError(error: unknown): string {
   const { code, message } = error as NodeJS.ErrnoException;
   if (code === 'ENOENT' || code === 'ENOTDIR') return 'There is no such file.';
   if (code === 'EACCES') return 'There is no permission to read it.';
   return `It cannot be read (${message}).`;
 }
 
+/**
+ * Runs a file operation, and turns its failure into a `FileProblem`. It is synchronous because
+ * a command has nothing else to do meanwhile, and a large course has tens of thousands of them.
+ */
+export function onFile<Result>(operation: () => Result): Result {
+  try {
+    return operation();
+  } catch (error) {
+    throw new FileProblem(explainFileError(error));
+  }
+}
+
 /** The facts of a readable, ordinary file of at most `maxBytes`. */
-export async function checkFile(path: string, maxBytes: number): Promise<Stats> {
-  const stats = await access(path, constants.R_OK)
-    .then(() => stat(path))
-    .catch((error: unknown) => {
-      throw new FileProblem(explainFileError(error));
-    });
+export function checkFile(path: string, maxBytes: number): Stats {
+  onFile(() => accessSync(path, constants.R_OK));
+  const stats = statSync(path);
   if (!stats.isFile()) throw new FileProblem('It is not a file.');
   if (stats.size > maxBytes) {
     throw new FileProblem(`It is larger than the limit of ${maxBytes / MB} MB.`);
@@ -26,14 +34,14 @@ export async function checkFile(path: string, maxBytes: number): Promise<Stats> 
   return stats;
 }
 
-export async function readBytes(path: string, maxBytes: number): Promise<Buffer> {
-  await checkFile(path, maxBytes);
-  return readFile(path);
+export function readBytes(path: string, maxBytes: number): Buffer {
+  checkFile(path, maxBytes);
+  return readFileSync(path);
 }
 
 /** A UTF-8 file's text, less its byte-order mark, with every line ending as `\n`. */
-export async function readText(path: string, maxBytes: number): Promise<string> {
-  const bytes = await readBytes(path, maxBytes);
+export function readText(path: string, maxBytes: number): string {
+  const bytes = readBytes(path, maxBytes);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r+\n?/g, toLineFeeds);
   } catch {

@@ -34,7 +34,7 @@ function checkTiming(timing: string, line: number): void {
 
 /** Reads WebVTT or SRT, whatever the file's extension, into plain-text cues sorted by start. */
 export async function readCaptions(file: string): Promise<Cue[]> {
-  const text = await readText(file, publishLimits.captionsBytes);
+  const text = readText(file, publishLimits.captionsBytes);
   const lines = text.split('\n').map((line) => line.trim());
   if (!lines.some((line) => TIMING.test(line))) {
     if (/^(WEBVTT|$)/.test(text.trim())) throw new FileProblem('It holds no captions.');

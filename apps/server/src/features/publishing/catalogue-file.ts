@@ -67,8 +67,8 @@ export class Catalogue {
   readonly rows = new Map<string, CatalogueRow>();
   repeats = 0;
 
-  async read(file: string, findings: Findings): Promise<void> {
-    const text = await readText(file, publishLimits.catalogueBytes);
+  read(file: string, findings: Findings): void {
+    const text = readText(file, publishLimits.catalogueBytes);
     if (text.trim() === '') throw new FileProblem('It lists no courses.');
     if (text.trimStart().startsWith('[')) {
       throw new FileProblem('It is a JSON array. Write one object a line, with no commas between.');

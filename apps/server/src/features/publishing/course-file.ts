@@ -88,11 +88,8 @@ function toData(document: Document): unknown {
 }
 
 /** Reads `course.yaml`. Gives undefined once `findings` has the reasons why it cannot be used. */
-export async function readCourseFile(
-  file: string,
-  findings: Findings,
-): Promise<CourseFile | undefined> {
-  const text = await readText(file, publishLimits.courseFileBytes);
+export function readCourseFile(file: string, findings: Findings): CourseFile | undefined {
+  const text = readText(file, publishLimits.courseFileBytes);
   const lineCounter = new LineCounter();
   // The failsafe schema keeps every value as text, so that 1.10, 007 and "no" stay as written.
   const document = parseDocument(text, {

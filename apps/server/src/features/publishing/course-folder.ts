@@ -1,30 +1,25 @@
-import { realpath } from 'node:fs/promises';
+import { realpathSync } from 'node:fs';
 import { isAbsolute, relative, resolve, sep } from 'node:path';
 import { FileProblem } from '../../input/findings';
-import { explainFileError } from '../../input/read-file';
-
-function isInside(folder: string, path: string): boolean {
-  const route = relative(folder, path);
-  return route.split(sep)[0] !== '..' && !isAbsolute(route);
-}
+import { onFile } from '../../input/read-file';
 
 /** A course's folder. Nothing outside it is ever read, whether by `..` or by a symbolic link. */
 export class CourseFolder {
-  private constructor(readonly root: string) {}
+  readonly root: string;
 
-  static async open(path: string): Promise<CourseFolder> {
-    return new CourseFolder(await realpath(path));
+  constructor(path: string) {
+    this.root = realpathSync.native(path);
   }
 
   /** The real, absolute path of the file that `name` means when written in the folder `from`. */
-  async locate(name: string, from = this.root): Promise<string> {
-    const outside = new FileProblem('It is outside the course folder. Copy it into the folder.');
-    const path = resolve(from, name.replaceAll('\\', '/'));
-    if (!isInside(this.root, path)) throw outside;
-    const real = await realpath(path).catch((error: unknown) => {
-      throw new FileProblem(explainFileError(error));
-    });
-    if (!isInside(this.root, real)) throw outside;
-    return real;
+  locate(name: string, from = this.root): string {
+    const path = this.#confine(resolve(from, name.replaceAll('\\', '/')));
+    return this.#confine(onFile(() => realpathSync.native(path)));
+  }
+
+  #confine(path: string): string {
+    const route = relative(this.root, path);
+    if (route.split(sep)[0] !== '..' && !isAbsolute(route)) return path;
+    throw new FileProblem('It is outside the course folder. Copy it into the folder.');
   }
 }

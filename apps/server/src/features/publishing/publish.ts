@@ -1,9 +1,9 @@
-import { stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import type { AdminContext } from '../../admin/context';
 import type { College } from '../../college';
 import { FileProblem, Findings } from '../../input/findings';
-import { explainFileError } from '../../input/read-file';
+import { onFile } from '../../input/read-file';
 import { count, quote } from '../../input/text';
 import { type PreparedCourse, storeCourses } from '../content';
 import { Catalogue } from './catalogue-file';
@@ -22,11 +22,8 @@ interface Run {
 }
 
 /** The file to read for an argument: a folder stands for its course.yaml. */
-async function fileOf(path: string): Promise<string> {
-  const stats = await stat(path).catch((error: unknown) => {
-    throw new FileProblem(explainFileError(error));
-  });
-  if (stats.isDirectory()) return join(path, 'course.yaml');
+function fileOf(path: string): string {
+  if (onFile(() => statSync(path)).isDirectory()) return join(path, 'course.yaml');
   if (/\.(jsonl|ya?ml)$/i.test(path)) return path;
   throw new FileProblem('Give a folder with a course.yaml in it, or a .jsonl catalogue.');
 }

@@ -38,13 +38,13 @@ async function readClass(
   /** A file that is not there is a fault of course.yaml; what is wrong inside it is its own. */
   async function read<Result>(
     field: FileField,
-    reader: (path: string, name: string) => Promise<Result>,
+    reader: (path: string, name: string) => Result | Promise<Result>,
   ): Promise<Result | undefined> {
     const written = entry[field];
     if (written === undefined) return undefined;
     let path: string;
     try {
-      path = await folder.locate(written);
+      path = folder.locate(written);
     } catch (error) {
       if (!(error instanceof FileProblem)) throw error;
       findings.problem(placeOf(field), `"${field}" names ${quote(written)}. ${error.message}`);
@@ -54,7 +54,7 @@ async function readClass(
     return findings.attempt({ file: name }, () => reader(path, name));
   }
 
-  const source = await read('video', async (path, name) => ({ path, name }));
+  const source = await read('video', (path, name) => ({ path, name }));
   const summaryHtml = await read('summary', async (path, name) => {
     const { html, warnings } = await prepareSummary(path, folder);
     for (const { line, message } of warnings) findings.warn({ file: name, line }, message);
@@ -76,9 +76,9 @@ export async function readCourse(
   findings: Findings,
   onClass: (title: string) => void,
 ): Promise<DraftCourse | undefined> {
-  const file = await readCourseFile(courseFile, findings);
+  const file = readCourseFile(courseFile, findings);
   if (!file) return undefined;
-  const reading = { courseFile, findings, folder: await CourseFolder.open(dirname(courseFile)) };
+  const reading = { courseFile, findings, folder: new CourseFolder(dirname(courseFile)) };
 
   const disciplines: DraftCourse['disciplines'] = [];
   for (const [disciplineIndex, discipline] of file.course.disciplines.entries()) {

@@ -135,8 +135,8 @@ function readRow(
 }
 
 /** Reads a roster as spreadsheets save it: one row a student, with exact repeats merged. */
-export async function readRoster(file: string, findings: Findings): Promise<RosterRow[]> {
-  const lines = (await readText(file, MAX_BYTES)).split('\n');
+export function readRoster(file: string, findings: Findings): RosterRow[] {
+  const lines = readText(file, MAX_BYTES).split('\n');
   if (lines.every((line) => line.trim() === '')) throw new FileProblem('It lists no students.');
   const header = findHeader(lines);
   const unused = header.cells.filter((cell, at) => cell !== '' && !header.columns[at]);

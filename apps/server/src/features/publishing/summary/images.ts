@@ -39,7 +39,7 @@ async function inline(address: string, context: SummaryContext): Promise<string>
     throw new FileProblem('Put it in the course folder and name it by a relative path.');
   }
   const name = fileNameOf(address);
-  const bytes = await context.readImage(name);
+  const bytes = context.readImage(name);
   return toDataUri(await imageType(bytes, name), bytes);
 }
 

@@ -16,8 +16,8 @@ const PNG = Buffer.from(PIXEL, 'base64');
 async function prepare(html, files = {}) {
   const root = await folderOf({ 'course/pages/a.html': html, 'private.png': PNG, ...files });
   await symlink(join(root, 'private.png'), join(root, 'course/pages/link.png'));
-  const folder = await CourseFolder.open(join(root, 'course'));
-  return prepareSummary(await folder.locate('pages/a.html'), folder);
+  const folder = new CourseFolder(join(root, 'course'));
+  return prepareSummary(folder.locate('pages/a.html'), folder);
 }
 
 const htmlOf = async (html, files?) => (await prepare(html, files)).html;

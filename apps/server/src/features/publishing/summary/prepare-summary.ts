@@ -35,7 +35,7 @@ function lineFinder(text: string): (offset: number) => number {
 
 /** Turns a teacher's HTML file into safe HTML that needs nothing else to be shown. */
 export async function prepareSummary(file: string, folder: CourseFolder): Promise<PreparedSummary> {
-  const source = await readText(file, summaryBytes);
+  const source = readText(file, summaryBytes);
   const offsets = new Map<string, number>();
   let inlinedBytes = 0;
 
@@ -44,9 +44,9 @@ export async function prepareSummary(file: string, folder: CourseFolder): Promis
     warn(node, message) {
       if (!offsets.has(message)) offsets.set(message, node.startIndex ?? 0);
     },
-    async readImage(name) {
+    readImage(name) {
       checkSize(inlinedBytes);
-      const bytes = await readBytes(await folder.locate(name, dirname(file)), imageBytes);
+      const bytes = readBytes(folder.locate(name, dirname(file)), imageBytes);
       inlinedBytes += bytes.length;
       return bytes;
     },

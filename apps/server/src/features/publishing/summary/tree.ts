@@ -41,6 +41,6 @@ export function outsideAddress(address: string): string | undefined {
 export interface SummaryContext {
   source: string;
   warn(node: ChildNode, message: string): void;
-  /** The bytes of a file named relative to the summary. Rejects with a `FileProblem`. */
-  readImage(name: string): Promise<Buffer>;
+  /** The bytes of a file named relative to the summary. Throws a `FileProblem`. */
+  readImage(name: string): Buffer;
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { createReadStream, statSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { limits } from '@lectern/domain';
 import type { College } from '../../../college';
@@ -23,17 +23,17 @@ export type VideoJob = { path: string; stamp: string } & (
 
 type OnProgress = (share: number) => void;
 
-const READ_OPTIONS = { highWaterMark: 1024 * 1024 };
+const CHUNK_BYTES = 1024 * 1024;
 
 /** Changes whenever the file is written or replaced, even if its date is then set back. */
-async function stampOf(path: string): Promise<string> {
-  const { ino, size, mtimeNs, ctimeNs } = await stat(path, { bigint: true });
+function stampOf(path: string): string {
+  const { ino, size, mtimeNs, ctimeNs } = statSync(path, { bigint: true });
   return sha256([path, ino, size, mtimeNs, ctimeNs].join('\n'));
 }
 
 async function* readChunks(path: string, onProgress?: OnProgress): AsyncGenerator<Buffer> {
-  const { size } = await stat(path);
-  const stream = createReadStream(path, READ_OPTIONS);
+  const { size } = statSync(path);
+  const stream = createReadStream(path, { highWaterMark: Math.min(size + 1, CHUNK_BYTES) });
   for await (const chunk of stream) {
     onProgress?.(stream.bytesRead / size);
     yield chunk;
@@ -54,9 +54,9 @@ function checkLength(seconds: number | undefined): void {
 
 /** Works out what a video needs, without storing anything. */
 export async function examineVideo(college: College, path: string): Promise<VideoJob> {
-  const { size } = await checkFile(path, publishLimits.videoBytes);
+  const { size } = checkFile(path, publishLimits.videoBytes);
   if (size === 0) throw new FileProblem('The file is empty.');
-  const stamp = await stampOf(path);
+  const stamp = stampOf(path);
   const untouched = await recallVideo(college, stamp);
   if (untouched) return { kind: 'stored', path, stamp, video: untouched };
 
@@ -139,7 +139,7 @@ export async function prepareVideo(
         ((await recallVideo(college, job.sourceSha256)) ??
         (await convertIn(college, job, onProgress)));
 
-  if ((await stampOf(job.path)) !== job.stamp) {
+  if (stampOf(job.path) !== job.stamp) {
     throw new FileProblem('The file changed while it was being published. Try again.');
   }
   await rememberVideo(college, sources, video);
