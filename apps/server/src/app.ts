@@ -3,7 +3,6 @@ import type { College } from './college';
 import {
   accountRoutes,
   type AccountOptions,
-  authenticate,
   RESET_PAGE_PATH,
   serveResetPage,
 } from './features/accounts';
@@ -56,8 +55,7 @@ export async function createApp(
   if (config.corsOrigins.length > 0) app.use('/api', allowOrigins(config.corsOrigins));
   app.get(`/api${MEDIA_PATH}`, serveVideo(config, links));
   registerContract(app, {
-    authenticate: (authorization) => authenticate(college, authorization),
-    guards: accounts.guards,
+    ...accounts,
     handlers: {
       ...healthHandlers(college, log),
       ...accounts.handlers,

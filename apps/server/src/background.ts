@@ -9,7 +9,7 @@ export class Background {
     this.#log = log;
   }
 
-  run(name: string, work: () => Promise<void>): void {
+  run(name: string, work: () => Promise<unknown>): void {
     const task = work()
       .catch((error: unknown) => this.#log.error(`${name} failed`, describeError(error)))
       .finally(() => this.#running.delete(task));

@@ -2,7 +2,11 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { AdminError } from './admin/error';
 
-const webAddress = z.url({ protocol: /^https?$/, error: 'Use an http:// or https:// address.' });
+const origin = z
+  .url({ protocol: /^https?$/, error: 'Use an http:// or https:// address.' })
+  .transform((address) => new URL(address))
+  .refine(({ pathname }) => pathname === '/', 'Use an address with no path.')
+  .transform((url) => url.origin);
 const folder = z.string().transform((path) => resolve(path));
 
 const settingsSchema = z.object({
@@ -11,15 +15,15 @@ const settingsSchema = z.object({
   DATA_DIR: folder.prefault('.data/college'),
   WEB_DIR: folder.optional(),
   DATABASE_URL: z.url({ protocol: /^mysql$/, error: 'Use a mysql:// address.' }).optional(),
-  PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
+  PUBLIC_URL: origin.optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'Use an smtp:// or smtps:// address.' })
     .optional(),
   MAIL_FROM: z.string().optional(),
   CORS_ORIGINS: z
     .string()
-    .transform((list) => list.split(',').map((origin) => origin.trim()))
-    .pipe(z.array(webAddress.transform((url) => new URL(url).origin)))
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(origin))
     .default([]),
   TRUST_PROXY: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('info'),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+
+const PARTIAL = '.partial';
 
 /** Waits until a file, or a folder's list of names, is on the disk. */
 export async function flushToDisk(path: string): Promise<void> {
@@ -26,7 +28,7 @@ export async function writeDurably(
   name: () => string,
 ): Promise<void> {
   await makeFolder(folder);
-  const partial = join(folder, `${randomUUID()}.partial`);
+  const partial = join(folder, randomUUID() + PARTIAL);
   try {
     await writeFile(partial, source, { flush: true });
     await rename(partial, join(folder, name()));
@@ -44,5 +46,14 @@ export async function namesIn(folder: string): Promise<string[]> {
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'ENOENT') return [];
     throw error;
+  }
+}
+
+/** Deletes what killed writers left behind, judging them dead if silent since `beforeMs`. */
+export async function deletePartials(folder: string, beforeMs: number): Promise<void> {
+  for (const name of await namesIn(folder)) {
+    if (!name.endsWith(PARTIAL)) continue;
+    const file = await stat(join(folder, name)).catch(() => undefined);
+    if (file && file.mtimeMs < beforeMs) await rm(join(folder, name), { force: true });
   }
 }

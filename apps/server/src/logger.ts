@@ -3,11 +3,14 @@ import winston from 'winston';
 
 export type Logger = winston.Logger;
 
-/** One JSON object a line. Callers never pass a request's address, headers or body. */
+/** One JSON object a line, or plain text on a terminal. Callers never pass a request's address, headers or body. */
 export function createLogger(level: string, stream: Writable): Logger {
+  const { combine, json, simple, timestamp } = winston.format;
+  const terminal = 'isTTY' in stream && stream.isTTY === true;
   return winston.createLogger({
     level,
-    format: winston.format.combine(winston.format.timestamp(), winston.format.json()),
+    defaultMeta: terminal ? {} : { pid: process.pid },
+    format: terminal ? simple() : combine(timestamp(), json()),
     transports: new winston.transports.Stream({ stream }),
   });
 }

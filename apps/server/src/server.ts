@@ -5,8 +5,8 @@ import { HOUR, SECOND } from '@lectern/domain';
 import { createApp } from './app';
 import { Background } from './background';
 import type { College } from './college';
-import { forgetExpired } from './features/accounts';
 import type { Logger } from './logger';
+import { tidy } from './tidy';
 
 export interface RunningServer {
   url: string;
@@ -30,7 +30,7 @@ export async function startServer(
   await once(server.listen(port, host), 'listening');
   const url = `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`;
 
-  const tidying = setInterval(() => background.run('Tidying', () => forgetExpired(college)), HOUR);
+  const tidying = setInterval(() => background.run('Tidying', () => tidy(college)), HOUR);
   return {
     url,
     idle: () => background.idle(),

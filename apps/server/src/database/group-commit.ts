@@ -1,9 +1,6 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
-import Sqlite from 'better-sqlite3';
-import { DatabaseBusyError } from './store';
-
-const LOCK_RETRY_MS = 5;
-const LOCK_TRIES = 6_000;
+import { setImmediate } from 'node:timers/promises';
+import type Sqlite from 'better-sqlite3';
+import { whenUnlocked } from './sqlite-lock';
 
 interface Job {
   /** Does the work, and gives what tells its caller once the commit is through. */
@@ -67,7 +64,7 @@ export class GroupCommit {
   }
 
   async #commit(group: Job[]): Promise<void> {
-    await this.#begin();
+    await whenUnlocked(() => this.#commands.begin.run());
     const answers: (() => void)[] = [];
     for (const job of group) {
       this.#commands.mark.run();
@@ -84,19 +81,5 @@ export class GroupCommit {
     }
     this.#commands.commit.run();
     for (const answer of answers) answer();
-  }
-
-  async #begin(): Promise<void> {
-    for (let tries = 0; tries < LOCK_TRIES; tries++) {
-      try {
-        this.#commands.begin.run();
-        return;
-      } catch (error) {
-        const busy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-        if (!busy) throw error;
-        await setTimeout(LOCK_RETRY_MS);
-      }
-    }
-    throw new DatabaseBusyError('Another process has been writing to the database for too long.');
   }
 }

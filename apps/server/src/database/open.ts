@@ -13,18 +13,22 @@ async function migrate(db: Db, dialect: Dialect): Promise<void> {
 
 /** Opens the database and brings it to the current format. Several processes may do so at once. */
 export async function openStore({ databaseUrl, dataDir }: Config): Promise<Store> {
-  // Loaded on demand: a college on SQLite never pays for the MySQL driver.
-  const store = databaseUrl
-    ? (await import('./mysql')).openMysql(databaseUrl)
-    : openSqlite(dataDir);
+  let store: Store | undefined;
   try {
-    // Kysely takes its own lock on MySQL, whose schema changes cannot be in a transaction.
-    if (store.dialect === 'mysql') await migrate(store.db, 'mysql');
-    else await store.write((tx) => migrate(tx, 'sqlite'));
+    if (databaseUrl) {
+      // Loaded on demand: a college on SQLite never pays for the MySQL driver.
+      store = (await import('./mysql')).openMysql(databaseUrl);
+      // Kysely takes its own lock here, since MySQL's schema changes cannot be in a transaction.
+      await migrate(store.db, 'mysql');
+    } else {
+      store = await openSqlite(dataDir);
+      await store.write((tx) => migrate(tx, 'sqlite'));
+    }
     return store;
   } catch (error) {
-    await store.close();
-    const cause = error instanceof Error ? error.message : String(error);
-    throw new AdminError(`Could not open the database: ${cause}`);
+    await store?.close();
+    // A refused connection to a host with several addresses has a code and no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new AdminError(`Could not open the database: ${message || code}`);
   }
 }

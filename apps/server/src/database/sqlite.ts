@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { GroupCommit } from './group-commit';
+import { whenUnlocked } from './sqlite-lock';
 import type { Db, Store } from './store';
 
 export const SQLITE_FILE = 'lectern.sqlite';
@@ -27,16 +28,17 @@ function withStatementCache(connection: Sqlite.Database): Db {
 }
 
 /** Reads have their own connection, so they never see or wait for an open write. */
-export function openSqlite(dataDir: string): Store {
+export async function openSqlite(dataDir: string): Promise<Store> {
   const file = join(dataDir, SQLITE_FILE);
   createPrivately(file);
 
   const writer = new Sqlite(file);
-  writer.pragma('journal_mode = WAL');
+  // SQLite does not wait for this lock, which two first starts can both want.
+  await whenUnlocked(() => writer.pragma('journal_mode = WAL'));
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
   writer.pragma('secure_delete = ON');
-  // SQLite's own wait for the lock would stop the whole process: GroupCommit waits instead.
+  // GroupCommit does the waiting.
   writer.pragma('busy_timeout = 0');
   const writes = new GroupCommit(writer);
   const tx = withStatementCache(writer);

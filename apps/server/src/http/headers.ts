@@ -32,7 +32,7 @@ export function allowOrigins(origins: string[]): RequestHandler {
 /** The summary's srcdoc frame inherits this policy, and adds a stricter one of its own. */
 export function pageHeaders(config: Config): RequestHandler {
   // Video links carry PUBLIC_URL even when the page was opened under another name.
-  const own = ["'self'", ...(config.publicUrl ? [new URL(config.publicUrl).origin] : [])];
+  const own = ["'self'", ...(config.publicUrl ? [config.publicUrl] : [])];
   return helmet({
     strictTransportSecurity: isHttps(config) && { includeSubDomains: false },
     contentSecurityPolicy: {

@@ -1,4 +1,4 @@
 export { RESET_PAGE_PATH, serveResetPage } from './reset-page';
 export { accountRoutes, type AccountOptions } from './routes';
-export { authenticate, forgetExpired } from './sessions';
+export { forgetExpired } from './sessions';
 export { deleteMailTo } from './mail';

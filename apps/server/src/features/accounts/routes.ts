@@ -3,7 +3,7 @@ import type { College } from '../../college';
 import type { Contract, Handlers } from '../../http/contract';
 import { limitAttempts, noLimit } from './attempt-limits';
 import { resetPassword, sendResetLink } from './password-reset';
-import { signIn, signOut } from './sessions';
+import { authenticate, signIn, signOut } from './sessions';
 
 export interface AccountOptions {
   background: Background;
@@ -15,13 +15,13 @@ export interface AccountOptions {
 export function accountRoutes(
   college: College,
   { background, publicUrl, rateLimits }: AccountOptions,
-): {
-  guards: Contract['guards'];
+): Omit<Contract, 'handlers'> & {
   handlers: Handlers<'login' | 'logout' | 'forgotPassword' | 'resetPassword'>;
 } {
   const logins = rateLimits ? limitAttempts(college, 'login') : noLimit;
   const forgotten = rateLimits ? limitAttempts(college, 'forgot') : noLimit;
   return {
+    authenticate: (authorization) => authenticate(college, background, authorization),
     guards: { login: logins.guards, forgotPassword: forgotten.guards },
     handlers: {
       async login({ body, req }) {

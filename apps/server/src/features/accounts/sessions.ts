@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, type Credentials, type RouteAnswer } from '@lectern/domain';
+import type { Background } from '../../background';
 import type { College } from '../../college';
 import { locking, prepared } from '../../database';
 import { sha256 } from '../../digest';
@@ -20,7 +21,11 @@ export function newToken(): { token: string; tokenHash: string } {
   return { token, tokenHash: sha256(token) };
 }
 
-export async function authenticate({ store, now }: College, authorization = ''): Promise<Caller> {
+export async function authenticate(
+  { store, now }: College,
+  background: Background,
+  authorization = '',
+): Promise<Caller> {
   const tokenHash = sha256(/^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '');
   const [session] = await selectSession(store.db, tokenHash);
   if (!session || session.expiresMs <= now()) {
@@ -28,8 +33,11 @@ export async function authenticate({ store, now }: College, authorization = ''):
   }
   const expiresMs = Math.floor(now() + SESSION_LIFE_MS);
   if (expiresMs - session.expiresMs > DAY) {
-    await store.write((tx) =>
-      tx.updateTable('sessions').set({ expiresMs }).where('tokenHash', '=', tokenHash).execute(),
+    // Not awaited: a read must work while the database is busy or its disk is full.
+    background.run('Extending a session', () =>
+      store.write((tx) =>
+        tx.updateTable('sessions').set({ expiresMs }).where('tokenHash', '=', tokenHash).execute(),
+      ),
     );
   }
   return { studentId: session.studentId, tokenHash };

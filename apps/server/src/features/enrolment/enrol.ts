@@ -38,8 +38,10 @@ function byEmail(students: Student[]): Map<string, Student> {
 async function hashNewPasswords(
   { store, passwords }: College,
   roster: RosterEntry[],
+  onHashed?: (done: number) => void,
 ): Promise<Map<string, string>> {
   const hashes = new Map<string, string>();
+  let done = 0;
   for (const batch of batchesOf(roster)) {
     const held = byEmail(await selectStudents(store.db, batch).execute());
     const hashing = batch.map(async ({ email, password }) => {
@@ -50,6 +52,8 @@ async function hashNewPasswords(
       hashes.set(email, await passwords.hash(password));
     });
     await Promise.all(hashing);
+    done += batch.length;
+    onHashed?.(done);
   }
   return hashes;
 }
@@ -71,11 +75,12 @@ async function updateStudent(
 
 /**
  * Enrols everyone or nobody. A known address keeps its records, and keeps a password that the
- * student chose.
+ * student chose. `onHashed` hears how many entries have passed the slow part.
  */
 export async function enrolStudents(
   college: College,
   roster: RosterEntry[],
+  onHashed?: (done: number) => void,
 ): Promise<EnrolOutcome> {
   const courses = await college.store.db.selectFrom('courses').select('id').execute();
   const known = new Set(courses.map(({ id }) => id));
@@ -86,7 +91,7 @@ export async function enrolStudents(
   if (keys.length > 0) return { kind: 'unknown-courses', keys };
 
   // Hashing is slow, so it comes before the write that others wait for.
-  const hashes = await hashNewPasswords(college, roster);
+  const hashes = await hashNewPasswords(college, roster, onHashed);
   const createdAt = toTime(college.now());
 
   return college.store.write(async (tx) => {
