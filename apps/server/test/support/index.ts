@@ -7,3 +7,13 @@ export {
   type TestServerOptions,
   type TestStudent,
 } from './test-server';
+export { startDeployedNginx, startNginx } from './nginx';
+export {
+  cleanEnv,
+  freePort,
+  ROOT,
+  startListening,
+  startServerProcess,
+  type Listening,
+} from './processes';
+export { addCrowd } from './crowd';

@@ -15,6 +15,6 @@ export default async function setup(project: TestProject) {
     '--innodb-flush-method=nosync',
     '--performance-schema=OFF',
   );
-  project.config.env.LECTERN_TEST_MYSQL = mysql.url;
+  project.config.env = { ...project.config.env, LECTERN_TEST_MYSQL: mysql.url };
   return () => mysql.stop();
 }

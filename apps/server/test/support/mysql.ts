@@ -22,7 +22,7 @@ export async function startMysql(
 ): Promise<{ url: string; stop(): Promise<void> }> {
   const folder = await mkdtemp(join(tmpdir(), 'lectern-mysql-'));
   const socket = join(folder, 'socket');
-  const log = join(folder, 'log');
+  const log = join(folder, 'log.err');
   const common = [
     '--no-defaults',
     `--datadir=${join(folder, 'data')}`,
@@ -34,6 +34,7 @@ export async function startMysql(
 
   const own = [`--socket=${socket}`, '--skip-networking', '--mysqlx=OFF', '--max-connections=500'];
   const server = spawn('mysqld', [...common, ...own], { stdio: 'ignore' });
+  process.once('exit', () => server.kill('SIGKILL'));
   const exited = once(server, 'exit');
   const url = `mysql://root@localhost/?socketPath=${socket}`;
   const answers = () =>

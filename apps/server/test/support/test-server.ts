@@ -116,6 +116,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     admin,
     stop,
 
+    /** Waits for the work that follows an answer, such as sending mail. */
+    idle: async () => running?.idle(),
+
     /** Serves again on the same port. */
     async start(): Promise<void> {
       running ??= await startServer(college, { log, rateLimits });
