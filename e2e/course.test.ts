@@ -51,6 +51,13 @@ test('Home, Course and Discipline show where the student is', async () => {
   await page.getByRole('button', { name: /^Thesis/ }).click();
   await page.getByText('They will appear here').waitFor();
 
+  await phone.openTab('Home');
+  await page.getByRole('button', { name: /^Progress:/ }).click();
+  await page.getByRole('button', { name: /^Administração/ }).click();
+  await page.getByRole('button', { name: /^1, Decision trees/ }).waitFor();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('heading', { name: 'Progress' }).waitFor();
+
   await phone.open('/discipline/gone');
   await page.getByRole('button', { name: 'See your course' }).click();
   await page.getByRole('searchbox').waitFor();
@@ -98,7 +105,7 @@ test('the course is searched and filtered offline, and going back keeps both', a
   expect(await page.getByRole('checkbox', { name: 'Unfinished' }).isChecked()).toBe(true);
 });
 
-test('Home shows a refused write, and a first sync that fails can be tried again', async () => {
+test('Home tells of a failed first sync, then of a write that waits, sticks and is refused', async () => {
   const { server, course, student } = await studyingStudent();
   const phone = await testPhone(server);
   await phone.context.route('**/api/sync*', (route) => route.abort());
@@ -117,8 +124,23 @@ test('Home shows a refused write, and a first sync that fails can be tried again
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByText('1 change saved on this phone').waitFor();
 
-  await server.unenrol(student.email);
+  await page.route('**/api/progress/*', (route) => route.fulfill({ status: 503 }));
   await phone.setOffline(false);
+  // Each change of connection ends the wait between two attempts.
+  await expect
+    .poll(
+      async () => {
+        await phone.setConnection('cellular');
+        await phone.setConnection('wifi');
+        return page.getByText('1 change not synced').count();
+      },
+      { timeout: 60_000 },
+    )
+    .toBe(1);
+
+  await page.unrouteAll();
+  await server.unenrol(student.email);
+  await page.getByRole('button', { name: 'Retry' }).click();
   const refusal = page.getByText('Not saved: Your progress in Binary search trees');
   await refusal.waitFor();
   await page.getByRole('button', { name: 'Dismiss' }).click();

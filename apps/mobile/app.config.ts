@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   // The compiler memoises past MobX's tracking, which leaves observers stale.
   experiments: { reactCompiler: false },
   plugins: [
-    ['expo-router', { root: './src/app', asyncRoutes: false }],
+    ['expo-router', { root: './src/app', asyncRoutes: false, sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -9,12 +9,14 @@ interface FaultScreenProps {
   /** What to do next. Without it, the error's own message says so. */
   advice?: string;
   retry?: () => Promise<void>;
+  back?: true;
 }
 
-export function FaultScreen({ title, error, advice, retry }: FaultScreenProps): ReactElement {
+export function FaultScreen(props: FaultScreenProps): ReactElement {
+  const { title, error, advice, retry, back } = props;
   const cause = error instanceof Error ? error.message : String(error);
   return (
-    <Screen>
+    <Screen back={back}>
       <StateView
         kind="error"
         title={title}
@@ -30,16 +32,21 @@ export function FaultScreen({ title, error, advice, retry }: FaultScreenProps): 
   );
 }
 
-/** Replaces the root layout when a screen throws, so it brings its own frame. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+const CRASH = {
+  title: 'Something went wrong',
+  advice: 'Your progress and downloads are safe on this device.',
+};
+
+/** Replaces one screen that threw. The student can still leave it for the others. */
+export function ScreenCrash(props: ErrorBoundaryProps): ReactElement {
+  return <FaultScreen back {...CRASH} {...props} />;
+}
+
+/** Replaces the root layout when a layout threw, so it brings its own frame. */
+export function AppCrash(props: ErrorBoundaryProps): ReactElement {
   return (
     <AppFrame>
-      <FaultScreen
-        title="Something went wrong"
-        advice="Your progress and downloads are safe on this device."
-        error={error}
-        retry={retry}
-      />
+      <FaultScreen {...CRASH} {...props} />
     </AppFrame>
   );
 }
