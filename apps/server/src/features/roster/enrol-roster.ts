@@ -1,11 +1,11 @@
 import type { AdminContext } from '../../admin/context';
 import { Findings } from '../../input/findings';
+import { progressPrinter } from '../../input/progress';
 import { count, quote, tally } from '../../input/text';
 import { enrolStudents } from '../enrolment';
 import { readRoster } from './roster-file';
 
 const REFUSAL = 'Nobody was enrolled:';
-const MANY_PASSWORDS = 100;
 
 /** Enrols every student of a roster file, or none. */
 export async function enrolRoster(admin: AdminContext, file: string): Promise<void> {
@@ -13,11 +13,10 @@ export async function enrolRoster(admin: AdminContext, file: string): Promise<vo
   const rows = (await findings.attempt({ file }, () => readRoster(file, findings))) ?? [];
   findings.stopIfAny(REFUSAL);
 
-  const passwords = rows.filter(({ password }) => password !== undefined).length;
-  if (passwords >= MANY_PASSWORDS) {
-    admin.print(`Securing ${count(passwords, 'password')}, which is slow on purpose.`);
-  }
-  const outcome = await enrolStudents(await admin.open(), rows);
+  const progress = progressPrinter((line) => admin.print(line));
+  const outcome = await enrolStudents(await admin.open(), rows, (done) =>
+    progress(() => `Securing passwords: ${Math.floor((done * 100) / rows.length)}%`),
+  );
   if (outcome.kind === 'unknown-courses') {
     const rowsByCourse = Map.groupBy(rows, ({ courseKey }) => courseKey);
     for (const key of outcome.keys) {
