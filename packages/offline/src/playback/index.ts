@@ -1,4 +1,4 @@
-export type { Ending, OpenClass } from './open-class';
+export type { Ending, OpenClass, OpenOptions } from './open-class';
 export { Playback } from './playback';
 export { SPEEDS, type Speed } from './preferences';
 export type { Phase, Transport } from './transport';

@@ -42,6 +42,8 @@ export class OpenClass {
   readonly material: ClassMaterial;
   /** Where another device has left this class since it was opened here. */
   positionElsewhere: number | null = null;
+  /** True for the first moments, in which other work gives way to the picture. */
+  starting = true;
   private readonly cleanUps: (() => void)[];
 
   constructor(
@@ -56,6 +58,7 @@ export class OpenClass {
     this.material = new ClassMaterial(core, id);
     makeObservable<this, 'noticePosition'>(this, {
       positionElsewhere: observable,
+      starting: observable,
       caption: computed,
       watched: computedStruct,
       ending: computedStruct,
@@ -66,10 +69,13 @@ export class OpenClass {
     const reloadMaterial = (): void => void this.material.load();
     this.cleanUps = [
       downloads.hold(id),
-      this.afterHeadStart(() => {
-        reloadMaterial();
-        void core.sync.run();
-      }),
+      this.afterHeadStart(
+        action(() => {
+          this.starting = false;
+          reloadMaterial();
+          void core.sync.run();
+        }),
+      ),
       reaction(
         () => `${this.outline.updatedAt} ${downloads.of(id)?.copy?.updatedAt}`,
         reloadMaterial,

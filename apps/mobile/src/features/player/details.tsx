@@ -1,6 +1,6 @@
 import type { OpenClass } from '@lectern/offline/playback';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoContent } from '@/features/class-content';
@@ -35,8 +35,7 @@ const Material = observer(function Material({ opened, tab }: { opened: OpenClass
   );
 });
 
-/** All that is under the picture. */
-export const Details = observer(function Details({ opened }: { opened: OpenClass }) {
+const Page = observer(function Page({ opened }: { opened: OpenClass }) {
   const { course, progress } = useEngine();
   const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<Tab>('summary');
@@ -86,6 +85,13 @@ export const Details = observer(function Details({ opened }: { opened: OpenClass
       <Material opened={opened} tab={tab} />
     </ScrollView>
   );
+});
+
+/** All that is under the picture. It is drawn second, and lets a downloaded video start first. */
+export const Details = observer(function Details({ opened }: { opened: OpenClass }) {
+  const { downloads } = useEngine();
+  const [local] = useState(() => downloads.playsOffline(opened.outline.id));
+  return useDeferredValue(!(local && opened.starting), false) && <Page opened={opened} />;
 });
 
 const styles = StyleSheet.create({

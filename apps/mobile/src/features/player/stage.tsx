@@ -6,9 +6,9 @@ import { IconButton, size, space, ThemeScope, useTextScale, useTheme } from '@/u
 import { Caption } from './caption';
 import { Controls } from './controls';
 import { EndingPanel, TroublePanel } from './panels';
+import type { Showing } from './showing';
 import { SpeedSheet } from './speed-sheet';
 import { useFadingControls } from './use-fading-controls';
-import type { Showing } from './use-open-class';
 
 /** Dark enough for white controls over a white slide. */
 const SHADE = 'rgba(2, 6, 23, 0.68)';

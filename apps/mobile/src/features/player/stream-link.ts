@@ -20,13 +20,13 @@ async function fetchLink(engine: Engine, classId: string): Promise<VideoLink> {
  * Gets a class's signed link ahead of the tap that plays it. A failure is not shown: the player
  * then asks for its own. Call it from an `observer`.
  */
-export function usePreparedStream(classId: string | null | undefined): void {
+export function usePreparedStream(classId: string | null | undefined): VideoLink | undefined {
   const engine = useEngine();
   const wanted = classId && !engine.device.offline && !engine.downloads.playsOffline(classId);
-  useSWR(wanted ? keyOf(engine, classId) : null, () => fetchLink(engine, classId ?? ''), {
+  return useSWR(wanted ? keyOf(engine, classId) : null, () => fetchLink(engine, classId ?? ''), {
     refreshInterval: REFRESH_MS,
     shouldRetryOnError: false,
-  });
+  }).data;
 }
 
 /** The link that was prepared for a class, if any. It asks for none. */

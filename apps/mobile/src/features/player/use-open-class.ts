@@ -1,33 +1,25 @@
 import type { ClassOutline } from '@lectern/domain';
-import type { OpenClass } from '@lectern/offline/playback';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { createVideo, type Video } from '@/platform/video';
 import { useEngine } from '@/shell';
 import { showToast } from '@/ui';
+import { beginShowing, endShowing, type Showing } from './showing';
 import { usePreparedLink } from './stream-link';
 import { SAVE_FAILED } from './words';
-
-export interface Showing {
-  opened: OpenClass;
-  video: Video;
-}
 
 /** Plays a class while the component is mounted, and pauses it while another screen covers it. */
 export function useOpenClass(outline: ClassOutline, atSec: number | undefined): Showing | null {
   const { playback } = useEngine();
   const link = usePreparedLink(outline.id);
   const [showing, setShowing] = useState<Showing | null>(null);
-  const open = useEffectEvent((video: Video) => playback.open(outline, { video, atSec, link }));
+  const begin = useEffectEvent(() => beginShowing(playback, outline, { atSec, link }));
 
   useLayoutEffect(() => {
-    const video = createVideo();
-    const opened = open(video);
+    const begun = begin();
     // oxlint-disable-next-line react/set-state-in-effect -- a player needs a matching release
-    setShowing({ opened, video });
+    setShowing(begun);
     return () => {
-      opened.close();
-      video.release();
+      endShowing(begun);
       void playback.saver.flush().then(() => {
         if (playback.saver.failed) showToast(SAVE_FAILED, { error: true });
       });
