@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, type IconName, IconTile, Text, type Tint, useTextScale } from '@/ui';
 
 interface TileProps {
@@ -15,6 +15,7 @@ interface TileProps {
 /** One of Home's bento tiles. They stand two to a row, or one at large text sizes. */
 export function Tile({ icon, tint, title, caption, subject, onPress }: TileProps): ReactElement {
   const stacked = useTextScale() > 1.2;
+  const narrow = useWindowDimensions().width < 360;
   return (
     <Card
       aria-label={subject && `${subject}: ${title}, ${caption}`}
@@ -23,7 +24,7 @@ export function Tile({ icon, tint, title, caption, subject, onPress }: TileProps
     >
       <IconTile icon={icon} tint={tint} />
       <View>
-        <Text variant="title">{title}</Text>
+        <Text variant={narrow ? 'heading' : 'title'}>{title}</Text>
         <Text variant="caption" tone="muted">
           {caption}
         </Text>

@@ -6,6 +6,7 @@ import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 export interface Action {
   label: string;
@@ -31,10 +32,12 @@ const ICONS: Record<Tint, IconName> = {
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tint = 'neutral', icon = ICONS[tint], action } = props;
   const { fill, ink } = useTheme().tints[tint];
+  const urgent = tint === 'danger';
+  useAnnouncement(urgent ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View
-      role={tint === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={urgent ? 'alert' : 'status'}
+      aria-live={urgent ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: fill }]}
     >
       <View style={styles.notice}>

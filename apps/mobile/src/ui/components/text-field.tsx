@@ -6,6 +6,7 @@ import { radius, size, space } from '../theme/tokens';
 import { IconButton } from './button';
 import { inputStyle, useFocus } from './input';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export type TextFieldHandle = ComponentRef<typeof TextInput>;
 
@@ -25,6 +26,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const { focused, handlers } = useFocus(input);
   const [revealed, setRevealed] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="caption" strong>
