@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { NoClasses, openClass } from '@/features/course';
-import { usePreparedStream } from '@/features/player';
+import { NoClasses } from '@/features/course';
+import { useQuickStart } from '@/features/player';
 import { useEngine } from '@/shell';
 import {
   Card,
@@ -55,7 +55,7 @@ const ClassHero = observer(function ClassHero(props: {
   positionSec?: number;
 }): ReactElement {
   const { target, positionSec } = props;
-  usePreparedStream(target.id);
+  const start = useQuickStart(target);
   const discipline = useEngine().course.disciplineById(target.disciplineId);
   const time = positionSec
     ? `${formatClock(positionSec)} of ${formatClock(target.durationSec)}`
@@ -66,7 +66,7 @@ const ClassHero = observer(function ClassHero(props: {
       title={target.title}
       caption={`${discipline?.title} · ${time}`}
       icon="play"
-      onPress={() => openClass(target.id)}
+      onPress={start}
     >
       {positionSec ? (
         <ProgressBar onPrimary percent={percentOf(positionSec, target.durationSec)} />
