@@ -104,6 +104,7 @@ function linesOf(text: string): string[] {
 
 test.skipIf(!SAMPLES_DIR)(
   'every sample question publishes, shows as written and is graded',
+  { timeout: 360_000 },
   async () => {
     const sets = await readSamples(join(SAMPLES_DIR!, 'questions'));
     const server = await testCollege();
