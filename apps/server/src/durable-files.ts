@@ -21,16 +21,20 @@ export async function makeFolder(folder: string): Promise<void> {
   }
 }
 
-/** Writes a file whole or not at all. Its name is asked for last, so it may depend on the bytes. */
+/**
+ * Writes a file whole or not at all, by default for its owner's eyes only. Its name is asked for
+ * last, so it may depend on the bytes.
+ */
 export async function writeDurably(
   folder: string,
   source: ByteSource,
   name: () => string,
+  mode = 0o600,
 ): Promise<void> {
   await makeFolder(folder);
   const partial = join(folder, randomUUID() + PARTIAL);
   try {
-    await writeFile(partial, source, { flush: true });
+    await writeFile(partial, source, { flush: true, mode });
     await rename(partial, join(folder, name()));
     await flushToDisk(folder);
   } catch (error) {

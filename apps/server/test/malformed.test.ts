@@ -7,6 +7,8 @@ import { studentWithRequests } from './requests';
 const college = await collegeForFile();
 const { api, requests } = await studentWithRequests(college);
 const untouched = await college.dump();
+const changing = await collegeForFile();
+const writer = await studentWithRequests(changing);
 const runs = { seed: 20270301, numRuns: 30 };
 
 afterEach(async () => {
@@ -37,6 +39,11 @@ const awkward = fc.oneof(
     0.5,
     '',
     '\0',
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59.999Z',
+    "'; -- ? \\",
+    0,
+    86_400,
     '\ud800',
     '0000-00-00T00:00:00Z',
     '9999-12-31T23:59:59-23:59',
@@ -75,6 +82,16 @@ for (const [name, route] of Object.entries<Route>(routes)) {
           expect(message).toMatch(/^[\w.]+: |not valid JSON/);
         });
         await fc.assert(refused, runs);
+      });
+
+      test('never fails on a body that is odd but well formed', async () => {
+        const [, ownPath, ownBody] = writer.requests[name];
+        const odd = await fc.sample(damaged(ownBody), { ...runs, numRuns: 400 });
+        const wellFormed = odd.filter((body) => route.body!.safeParse(body).success);
+        for (const body of [ownBody, ...wellFormed.slice(0, runs.numRuns)]) {
+          expect((await writer.api(method, ownPath, body)).status).toBeLessThan(500);
+        }
+        routes.changes.answer.parse((await writer.api('GET', '/sync')).body);
       });
 
       test('refuses a body past the limit', async () => {

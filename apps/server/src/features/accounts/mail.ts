@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, toTime } from '@lectern/domain';
 import { createTransport, type SendMailOptions } from 'nodemailer';
@@ -27,11 +27,8 @@ export async function sendMail(
     return;
   }
   const composed = await createTransport({ streamTransport: true, buffer: true }).sendMail(message);
-  const outbox = outboxOf(config.dataDir);
   const name = `${toTime(now()).replaceAll(':', '')}_${studentId}_${randomUUID().slice(0, 8)}.eml`;
-  // The links in it set passwords.
-  await mkdir(outbox, { recursive: true, mode: 0o700 });
-  await writeDurably(outbox, [composed.message as Buffer], () => name);
+  await writeDurably(outboxOf(config.dataDir), [composed.message as Buffer], () => name);
 }
 
 export async function deleteMailTo(dataDir: string, studentId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { prepared, type Db, type Store } from '../../database';
 import { ReadyJson } from '../../http/send-json';
 
@@ -15,6 +16,15 @@ export function createAnswerCache<Answer>(
 ): (key: string) => Promise<ReadyJson<Answer>> {
   const kept = new Map<string, { version: string; ready: Promise<ReadyJson<Answer>> }>();
 
+  let nextRead: Promise<string> | undefined;
+
+  /** Requests that arrive together share one read, which starts after the last of them. */
+  async function readVersion(): Promise<string> {
+    await setImmediate();
+    nextRead = undefined;
+    return (await selectVersion(store.db))[0]!.contentVersion;
+  }
+
   async function prepare(key: string): Promise<ReadyJson<Answer>> {
     try {
       return await ReadyJson.of(await store.snapshot((db) => read(db, key)));
@@ -25,7 +35,7 @@ export function createAnswerCache<Answer>(
   }
 
   return async (key) => {
-    const version = (await selectVersion(store.db))[0]!.contentVersion;
+    const version = await (nextRead ??= readVersion());
     const held = kept.get(key);
     const entry = held?.version === version ? held : { version, ready: prepare(key) };
     kept.delete(key);

@@ -38,6 +38,7 @@ export async function storeVideo(dataDir: string, source: ByteSource): Promise<S
     }
     video.sha256 = hash.digest('hex');
   }
-  await writeDurably(videoFolder(dataDir), measured(), () => videoName(video.sha256));
+  // Readable by all, since nginx runs as another user.
+  await writeDurably(videoFolder(dataDir), measured(), () => videoName(video.sha256), 0o644);
   return video;
 }
