@@ -108,7 +108,7 @@ describe('browsing', () => {
     const { phone } = await openCatalogue();
     const { catalogue } = phone.engine;
     let now = 0;
-    const slowClock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 10));
+    const slowClock = vi.spyOn(performance, 'now').mockImplementation(() => (now += 20));
     onTestFinished(() => slowClock.mockRestore());
     await catalogue.refresh();
     expect(browse(catalogue.listing!, NO_FILTERS, '').courses).toHaveLength(8);

@@ -1,5 +1,5 @@
-/** Short enough to share a frame with the screen's own work. */
-const SLICE_MS = 8;
+/** Shorter than a frame. */
+const SLICE_MS = 12;
 
 export class AbandonedError extends Error {
   constructor() {

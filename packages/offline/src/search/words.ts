@@ -49,6 +49,8 @@ function classify(code: number): Character {
   return { kind: SIGN.test(plain) ? 'sign' : 'letters', plain };
 }
 
+const isSmallAscii = (code: number): boolean => code >= 0x61 && code <= 0x7a;
+
 /** Cuts a text into what can be searched for, with the place of each in the text. */
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
@@ -56,7 +58,15 @@ export function wordsOf(text: string): Word[] {
   for (let start = 0, end = 0; start < text.length; start = end) {
     const code = text.codePointAt(start) ?? 0;
     end = start + (code > 0xffff ? 2 : 1);
-    const { kind, plain } = (characters[code] ??= classify(code));
+    const character = (characters[code] ??= classify(code));
+    const { kind } = character;
+    let { plain } = character;
+    // Most text is plain already, and is far quicker to take a run at a time.
+    if (kind === 'letters') {
+      const from = end;
+      while (isSmallAscii(text.charCodeAt(end))) end += 1;
+      plain = isSmallAscii(code) ? text.slice(start, end) : plain + text.slice(from, end);
+    }
     if (open && (kind === 'letters' || kind === 'silent')) {
       open.term += plain;
       open.end = end;

@@ -17,6 +17,8 @@ import { subjectIcon } from './subject-icon';
 
 const NO_BREAK = '\u00a0';
 
+const SubjectTile = memo(IconTile);
+
 interface CourseRowProps {
   course: ListedCourse;
   own: boolean;
@@ -48,7 +50,7 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps): ReactEl
           {disciplines > 0 && ` · ${plural(disciplines, 'discipline').replace(' ', NO_BREAK)}`}
         </>
       }
-      leading={roomy && <IconTile icon={subjectIcon(course)} />}
+      leading={roomy && <SubjectTile icon={subjectIcon(course)} />}
       chevron={roomy}
       onPress={() => onOpen(course.id)}
     >

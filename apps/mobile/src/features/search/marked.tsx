@@ -1,6 +1,7 @@
 import { markRanges, type Marks } from '@lectern/offline/search';
 import type { ReactElement, ReactNode } from 'react';
-import { makeStyles, Text } from '@/ui';
+import { Text } from 'react-native';
+import { makeStyles } from '@/ui';
 
 /** A text with the words that matched a search marked. It goes inside a `Text`. */
 export function Marked({ text, marks }: { text: string; marks: Marks }): ReactElement {

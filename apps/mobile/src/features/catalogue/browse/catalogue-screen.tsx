@@ -1,6 +1,6 @@
 import { type Filters, isFiltered } from '@lectern/offline/catalogue';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shareLink } from '@/platform/share-link';
 import { useEngine } from '@/shell';
@@ -24,7 +24,7 @@ export const CatalogueScreen = observer(function CatalogueScreen(): ReactElement
   const { filters, change } = state;
   useRefresh(catalogue);
 
-  const shareButton = isFiltered(filters) && (
+  const shareButton = useDeferredValue(isFiltered(filters)) && (
     <IconButton
       icon="share-outline"
       label="Share this view"

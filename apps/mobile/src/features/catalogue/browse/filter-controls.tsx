@@ -1,20 +1,10 @@
-import { type Level, levelSchema } from '@lectern/domain';
 import { type Browsed, type Filters, isFiltered } from '@lectern/offline/catalogue';
-import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  formatCount,
-  formatLevel,
-  plural,
-  Segmented,
-  space,
-  Text,
-  LARGE_TEXT,
-  useTextScale,
-} from '@/ui';
+import { Button, plural, space, Text } from '@/ui';
 import { AreaChips } from './area-chips';
 import { AreaSheet } from './area-sheet';
+import { LevelChoice } from './level-choice';
 
 export const CLEARED: Partial<Filters> = { query: '', level: null, areas: [] };
 
@@ -26,14 +16,12 @@ interface FilterControlsProps {
 
 /** Level, areas and order, each choice with the number of courses that it would give. */
 export function FilterControls({ filters, browsed, onChange }: FilterControlsProps): ReactElement {
-  const { levels, courses, preparing } = browsed;
-  // After a keystroke the courses are drawn first, and the chips a frame later.
-  const areas = useDeferredValue(browsed.areas);
+  const { courses } = browsed;
+  // After a keystroke the courses are drawn first, and the controls catch up a frame later.
+  const { levels, areas, preparing } = useDeferredValue(browsed);
+  const filtered = useDeferredValue(isFiltered(filters));
   const [choosing, setChoosing] = useState(false);
   const chosen = filters.areas;
-  // At large text sizes the segments stack, and each then has room for its count.
-  const beforeCount = useTextScale() <= LARGE_TEXT ? '\n' : ' ';
-  const byTitle = filters.sort === 'title';
 
   const openSheet = useCallback(() => setChoosing(true), []);
   const toggle = useCallback(
@@ -43,26 +31,10 @@ export function FilterControls({ filters, browsed, onChange }: FilterControlsPro
       }),
     [chosen, onChange],
   );
-  const segment = (
-    value: Level | null,
-    name: string,
-    count: number,
-  ): { value: Level | null; label: string } => ({
-    value,
-    label: `${name}${beforeCount}${preparing ? '…' : formatCount(count)}`,
-  });
 
   return (
     <>
-      <Segmented
-        label="Level"
-        value={filters.level}
-        options={[
-          segment(null, 'All', levels.undergraduate + levels.postgraduate),
-          ...levelSchema.options.map((level) => segment(level, formatLevel(level), levels[level])),
-        ]}
-        onChange={(level) => onChange({ level })}
-      />
+      <LevelChoice level={filters.level} counts={preparing ? null : levels} onChange={onChange} />
       <AreaChips {...{ areas, chosen }} onToggle={toggle} onShowAll={openSheet} />
       <View style={styles.summary}>
         <Text
@@ -72,28 +44,9 @@ export function FilterControls({ filters, browsed, onChange }: FilterControlsPro
           tone="muted"
           style={styles.count}
         >
-          {preparing ? 'Searching' : plural(courses.length, 'course')}
+          {browsed.preparing ? 'Searching' : plural(courses.length, 'course')}
         </Text>
-        <Button
-          compact
-          variant="quiet"
-          icon="swap-vertical"
-          label={byTitle ? 'Title' : 'Best match'}
-          aria-label={
-            byTitle ? 'Sorted by title. Sort by best match' : 'Sorted by best match. Sort by title'
-          }
-          onPress={() => onChange({ sort: byTitle ? 'match' : 'title' })}
-          style={styles.button}
-        />
-        {isFiltered(filters) && (
-          <Button
-            compact
-            variant="quiet"
-            label="Clear filters"
-            onPress={() => onChange(CLEARED)}
-            style={styles.button}
-          />
-        )}
+        <ListActions byTitle={filters.sort === 'title'} {...{ filtered, onChange }} />
       </View>
       {choosing && (
         <AreaSheet
@@ -107,6 +60,29 @@ export function FilterControls({ filters, browsed, onChange }: FilterControlsPro
     </>
   );
 }
+
+const ListActions = memo(function ListActions(props: {
+  byTitle: boolean;
+  filtered: boolean;
+  onChange: FilterControlsProps['onChange'];
+}): ReactElement {
+  const { byTitle, filtered, onChange } = props;
+  const look = { compact: true, variant: 'quiet', style: styles.button } as const;
+  return (
+    <>
+      <Button
+        {...look}
+        icon="swap-vertical"
+        label={byTitle ? 'Title' : 'Best match'}
+        aria-label={
+          byTitle ? 'Sorted by title. Sort by best match' : 'Sorted by best match. Sort by title'
+        }
+        onPress={() => onChange({ sort: byTitle ? 'match' : 'title' })}
+      />
+      {filtered && <Button {...look} label="Clear filters" onPress={() => onChange(CLEARED)} />}
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   summary: {
