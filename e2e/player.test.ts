@@ -207,6 +207,7 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   await button('Download').click();
   await shown('Downloaded');
   await page.route(MEDIA, (route) => route.fulfill({ status: 500 }));
+  // Makes the browser ask again for what it has buffered.
   await page.locator('video').evaluate((element: HTMLVideoElement) => (element.src += '&lost'));
   await button('Play downloaded copy').click();
   await expect.poll(async () => (await video()).src, POLL).toMatch(/^blob:/);

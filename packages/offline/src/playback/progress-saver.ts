@@ -19,6 +19,7 @@ export class ProgressSaver {
   readonly flush = sharedTask(() => this.storeAll());
   private readonly unsaved = observable.map<string, Unsaved>({}, { deep: false });
   private readonly ownPositions = new Map<string, number>();
+  private stopped = false;
   private cancelRetry?: () => void;
 
   constructor(private readonly core: Core) {
@@ -44,16 +45,17 @@ export class ProgressSaver {
     return Math.abs(positionSec - (this.ownPositions.get(classId) ?? Infinity)) < 1;
   }
 
-  async stop(): Promise<void> {
-    await this.flush();
-    this.cancelRetry?.();
+  /** One last try. */
+  stop(): Promise<void> {
+    this.stopped = true;
+    return this.flush();
   }
 
   private async storeAll(): Promise<void> {
     this.cancelRetry?.();
     const stored = await Promise.all([...this.unsaved.values()].map((held) => this.store(held)));
     runInAction(() => (this.failed = stored.includes(false)));
-    if (!this.failed) return;
+    if (!this.failed || this.stopped) return;
     this.cancelRetry = this.core.ports.clock.after(RETRY_MS, () => void this.flush());
   }
 
