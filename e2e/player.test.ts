@@ -207,8 +207,9 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   await button('Download').click();
   await shown('Downloaded');
   await page.route(MEDIA, (route) => route.fulfill({ status: 500 }));
-  // Makes the browser ask again for what it has buffered.
-  await page.locator('video').evaluate((element: HTMLVideoElement) => (element.src += '&lost'));
+  // The whole stream is buffered by now, so its fault is staged. The next link really fails.
+  aheadMs += HOUR;
+  await page.locator('video').dispatchEvent('error');
   await button('Play downloaded copy').click();
   await expect.poll(async () => (await video()).src, POLL).toMatch(/^blob:/);
   expect((await playsPast(renewed.currentTime)).from).toBeGreaterThan(renewed.currentTime - 1);
