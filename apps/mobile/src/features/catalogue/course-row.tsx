@@ -15,8 +15,6 @@ import {
 } from '@/ui';
 import { subjectIcon } from './subject-icon';
 
-const NO_BREAK = '\u00a0';
-
 const SubjectTile = memo(IconTile);
 
 interface CourseRowProps {
@@ -47,7 +45,8 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps): ReactEl
         <>
           {`${formatLevel(course.level)} · `}
           <Marked text={course.area} marks={marks} />
-          {disciplines > 0 && ` · ${plural(disciplines, 'discipline').replace(' ', NO_BREAK)}`}
+          {disciplines > 0 &&
+            `\n${plural(disciplines, 'discipline')} · ${plural(course.classCount, 'class')}`}
         </>
       }
       leading={roomy && <SubjectTile icon={subjectIcon(course)} />}
