@@ -39,31 +39,28 @@ export async function storeCourses(
     const row = { id, key, title, level, area, description };
     return { row, syllabus: disciplines && planSyllabus(id, disciplines) };
   });
-  const rows = plans.map(({ row }) => row);
+  const ids = plans.map(({ row }) => row.id);
 
   return college.store.write(async (tx) => {
     // One publish at a time.
     await locking(tx, tx.selectFrom('college').select('id')).execute();
-    const held = await heldCourses(
-      tx,
-      rows.map(({ id }) => id),
-    );
+    const held = await heldCourses(tx, ids);
     const taught = await taughtCourseIds(tx);
+    const skipped = new Set(plans.filter(({ row, syllabus }) => !syllabus && taught.has(row.id)));
+
+    const changedRows = plans
+      .filter((plan) => !skipped.has(plan))
+      .map(({ row }) => row)
+      .filter((row) => differs(row, held.get(row.id)));
+    await upsert(tx, 'courses', changedRows);
 
     const changes: CourseChange[] = [];
-    const changedRows = plans.filter(
-      ({ row, syllabus }) => (syllabus || !taught.has(row.id)) && differs(row, held.get(row.id)),
-    );
-    await upsert(
-      tx,
-      'courses',
-      changedRows.map(({ row }) => row),
-    );
-    for (const { row, syllabus } of plans) {
+    for (const plan of plans) {
+      const { row, syllabus } = plan;
       const stored = syllabus && (await storeSyllabus(tx, syllabus, college.now()));
       let outcome: CourseChange['outcome'] = 'unchanged';
       if (!held.has(row.id)) outcome = 'added';
-      else if (!syllabus && taught.has(row.id)) outcome = 'skipped';
+      else if (skipped.has(plan)) outcome = 'skipped';
       else if (stored?.changed || differs(row, held.get(row.id))) outcome = 'updated';
       const classes = stored?.classes ?? { added: 0, updated: 0, unchanged: 0, hidden: 0 };
       changes.push({ id: row.id, key: row.key, title: row.title, outcome, classes });
