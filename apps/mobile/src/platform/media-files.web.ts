@@ -1,13 +1,13 @@
 import type { DownloadPorts, MediaFolder, StoredFile } from '@lectern/offline/downloads';
 import { openFolder, unlessMissing } from './opfs/folder';
 import type { Task } from './opfs/messages';
-import { askWorker } from './opfs/worker-client';
+import { fetchToFile, workOnFiles } from './opfs/worker-client';
 
 async function change(task: Task): Promise<void> {
-  await askWorker(task);
+  await workOnFiles(task);
 }
 
-/** Videos live in the origin's private file system. The page reads it; a worker writes. */
+/** Videos live in the origin's private file system. The page reads it; workers write. */
 function mediaFolder(storageKey: string): MediaFolder {
   async function read(name: string): Promise<File> {
     const folder = await openFolder(storageKey);
@@ -34,11 +34,11 @@ function mediaFolder(storageKey: string): MediaFolder {
       // Otherwise the browser may clear the videos when the disk runs low.
       if (!askedToPersist) navigator.storage.persist().catch(() => undefined);
       askedToPersist = true;
-      await askWorker({ kind: 'fetch', storageKey, name, url, headers }, { signal, onProgress });
+      await fetchToFile({ kind: 'fetch', storageKey, name, url, headers }, { signal, onProgress });
     },
     append: (source, name) => change({ kind: 'append', storageKey, name, source }),
     move: (source, name) => change({ kind: 'move', storageKey, name, source }),
-    sha256: (name) => askWorker({ kind: 'sha256', storageKey, name }),
+    sha256: (name) => workOnFiles({ kind: 'sha256', storageKey, name }),
     remove: (name) => change({ kind: 'remove', storageKey, name }),
     async open(name) {
       const uri = URL.createObjectURL(await read(name));

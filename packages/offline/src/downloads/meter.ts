@@ -2,7 +2,7 @@ import { SECOND } from '@lectern/domain';
 import { makeObservable, observable, runInAction } from 'mobx';
 import type { Clock } from '../ports';
 
-const SAMPLE_MS = SECOND / 4;
+const SAMPLE_MS = SECOND / 2;
 /** The speed is an average over about this long, so that the time left does not jump about. */
 const MEMORY_MS = 5 * SECOND;
 

@@ -107,13 +107,9 @@ export class Transfer {
     const partial = end === 'broken' && piece.inRange && (await folder.sizeOf(piece.name)) > 0;
     if (end !== 'complete' && end !== 'whole' && !partial) return;
 
-    if (end === 'whole' || piece.order.from === 0) {
-      await folder.move(piece.name, name);
-    } else {
-      await folder.append(piece.name, name);
-      await folder.remove(piece.name);
-    }
-    this.savedBytes = await this.media.measure(name);
+    if (end === 'whole' || piece.order.from === 0) await folder.move(piece.name, name);
+    else await folder.append(piece.name, name);
+    [this.savedBytes] = await Promise.all([this.media.measure(name), folder.remove(piece.name)]);
     this.pieces.shift();
     this.reportProgress();
     if (end === 'complete' && this.savedBytes !== piece.order.from + piece.order.length) {

@@ -3,7 +3,6 @@ export interface DirectFile {
   read(into: Uint8Array, options: { at: number }): number;
   write(bytes: Uint8Array, options: { at: number }): number;
   getSize(): number;
-  flush(): void;
   close(): void;
 }
 

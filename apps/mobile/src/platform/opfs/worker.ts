@@ -51,7 +51,6 @@ function append(source: DirectFile, target: DirectFile, hash: RunningHash): void
   for (const block of blocksOf(source, 0, source.getSize())) {
     writeAt(target, block, target.getSize());
   }
-  target.flush();
   hash.advance(target, source.getSize() * HASH_PACE);
 }
 
