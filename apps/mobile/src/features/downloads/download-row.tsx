@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
-import { IconButton, ListRow, ProgressBar, space, Text } from '@/ui';
+import { IconButton, ListRow, ProgressBar, space, Text, useTextScale } from '@/ui';
 import { attempt } from './actions';
 import { DownloadControl } from './class-controls';
 import { standingOf } from './standing';
@@ -15,6 +15,7 @@ interface RowProps {
 
 export const QueueRow = observer(function QueueRow({ classId }: RowProps): ReactElement | null {
   const engine = useEngine();
+  const largeText = useTextScale() > 1.4;
   const download = engine.downloads.of(classId);
   if (!download) return null;
   const { title, state } = download;
@@ -28,7 +29,7 @@ export const QueueRow = observer(function QueueRow({ classId }: RowProps): React
         secondsLeft ? { text: describeTimeLeft(secondsLeft), tone: 'muted' } : standingOf(download)
       }
       trailing={
-        <>
+        <View style={!largeText && styles.sideBySide}>
           <DownloadControl classId={classId} />
           <IconButton
             icon="close"
@@ -37,7 +38,7 @@ export const QueueRow = observer(function QueueRow({ classId }: RowProps): React
             label={`Cancel ${title}`}
             onPress={() => attempt(engine, engine.downloads.cancel([classId]))}
           />
-        </>
+        </View>
       }
     >
       <View style={styles.progress}>
@@ -95,6 +96,7 @@ export const CopyRow = observer(function CopyRow(
 });
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
   progress: { gap: space.sm },
   // The expiry is a second line of the caption, not a part set off from it.
   expiry: { marginTop: -6 },
