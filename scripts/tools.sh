@@ -43,6 +43,7 @@ install_test_programs() {
   has ffmpeg || missing+=(ffmpeg)
   has nginx || missing+=(nginx-light)
   has curl || missing+=(curl)
+  has openssl || missing+=(openssl)
   if [ "${#missing[@]}" -gt 0 ]; then
     has apt-get || { echo "The tests need these on PATH: ${missing[*]}" >&2; exit 1; }
     say "Installing ${missing[*]}"
