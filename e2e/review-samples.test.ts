@@ -66,6 +66,10 @@ async function takeQuiz(choices: number[]) {
     });
   };
 
+  // The pause that guards Next against a double tap would add minutes.
+  const after = window.setTimeout.bind(window);
+  Object.assign(window, { setTimeout: (task, ms = 0) => after(task, ms < 500 ? 0 : ms) });
+
   const seen = [];
   for (const [index, choice] of choices.entries()) {
     await until(() =>

@@ -3,7 +3,7 @@ import { setUpApp } from './support/app';
 
 const app = setUpApp();
 const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('a round shows no grade until the answer is stored, and says when it was not', async () => {
   const course = await app.college.addCourse({ classes: 1, everyClass: { questions: 1 } });

@@ -1,5 +1,5 @@
 import type { ObjectiveQuestion } from '@lectern/domain';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
 import { Banner, Button, Card, Icon, space, Text } from '@/ui';
@@ -12,6 +12,8 @@ import { useSave } from './use-save';
 const OPTIONS_IN_VIEW = 220;
 /** A longer stem is tiring to read in the weight of a heading. */
 const SHORT_STEM = 200;
+/** Next takes the place of Submit, where the second half of a double tap would hit it. */
+const DOUBLE_TAP_MS = 300;
 
 interface QuestionStepProps {
   question: ObjectiveQuestion;
@@ -32,6 +34,13 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
   const scroller = useRef<StepScroller>(null);
   const stored = useRef(false);
   const revealed = useRef(false);
+  const [nextArmed, setNextArmed] = useState(false);
+
+  useEffect(() => {
+    if (correct === null) return;
+    const timer = setTimeout(() => setNextArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [correct]);
 
   const verdictOf = (right: boolean): string =>
     right ? 'Correct' : `Wrong. The answer is ${letterOf(question.correctIndex)}.`;
@@ -64,7 +73,7 @@ export function QuestionStep(props: QuestionStepProps): ReactElement {
         />
       </>
     ) : (
-      <Button label={nextLabel} onPress={() => onNext(correct)} />
+      <Button label={nextLabel} disabled={!nextArmed} onPress={() => onNext(correct)} />
     );
 
   return (
