@@ -10,3 +10,7 @@ export function differs<Row extends object>(columns: Partial<Row>, held: Row | u
   if (!held) return true;
   return (Object.keys(columns) as (keyof Row)[]).some((name) => columns[name] !== held[name]);
 }
+
+export function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}

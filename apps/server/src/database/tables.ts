@@ -31,6 +31,7 @@ export interface Tables {
     id: string;
     courseId: string;
     disciplineId: string;
+    key: string;
     title: string;
     order: number;
     durationSec: number;

@@ -54,6 +54,7 @@ const tables: Record<string, Table> = {
       id: ID,
       courseId: ID,
       disciplineId: ID,
+      key: TEXT,
       title: TEXT,
       order: INT,
       durationSec: INT,

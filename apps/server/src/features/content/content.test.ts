@@ -111,7 +111,7 @@ describe('publishing again', () => {
     );
 
     expect(
-      (await publish({ disciplines: [{ key: 'other', classes: 1 }] })).disciplines,
+      (await publish({ disciplines: [{ key: 'other', classes: [{ key: 'new' }] }] })).disciplines,
     ).toHaveLength(1);
     expect(await outcome(api('GET', `/classes/${lesson.id}`))).toBe('404 not_found');
     expect(await outcome(api('GET', `/classes/${lesson.id}/video`))).toBe('404 not_found');

@@ -1,16 +1,22 @@
 import { nextStamp } from '@lectern/domain';
 import { upsert, type Db, type Tables } from '../../database';
 import { sha256 } from '../../digest';
-import { batchesOf, differs } from '../../rows';
+import { batchesOf, byId, differs } from '../../rows';
+import { identifyClasses } from './class-identity';
 import { childIdOf } from './ids';
 import type { CourseChange, PreparedClass, PreparedDiscipline } from './prepared-course';
 
 interface ClassPlan {
-  row: Omit<Tables['classes'], 'updatedAt'>;
-  text: Tables['classTexts'];
-  questions: Tables['questions'][];
-  exercises: Tables['exercises'][];
+  /** Its id depends on what the database holds. */
+  row: Omit<Tables['classes'], 'id' | 'updatedAt'>;
+  text: Omit<Tables['classTexts'], 'classId'>;
+  questions: Keyed<Tables['questions']>[];
+  exercises: Keyed<Tables['exercises']>[];
 }
+
+type Keyed<Row> = Omit<Row, 'id' | 'classId' | 'order' | 'hidden'> & { key: string };
+
+type NamedPlan = ClassPlan & { classId: string };
 
 export interface SyllabusPlan {
   courseId: string;
@@ -19,35 +25,23 @@ export interface SyllabusPlan {
 }
 
 function planClass(item: PreparedClass, order: number, parent: Tables['disciplines']): ClassPlan {
-  const classId = childIdOf('class', parent.id, item.key);
   const { title, durationSec, video, summaryHtml } = item;
   const captions = JSON.stringify(item.captions, ['startSec', 'endSec', 'text']);
-  const questions = item.questions.map(
-    ({ key, stem, options, correctIndex, explanation }, index) => ({
-      id: childIdOf('question', classId, key),
-      classId,
-      order: index + 1,
-      stem,
-      options: JSON.stringify(options),
-      correctIndex,
-      explanation,
-      hidden: 0 as const,
-    }),
-  );
-  const exercises = item.essays.map(({ key, prompt }, index) => ({
-    id: childIdOf('exercise', classId, key),
-    classId,
-    order: index + 1,
-    prompt,
-    hidden: 0 as const,
+  const questions = item.questions.map(({ key, stem, options, correctIndex, explanation }) => ({
+    key,
+    stem,
+    options: JSON.stringify(options),
+    correctIndex,
+    explanation,
   }));
-  // A class's place is no part of it: reordering offers nobody an update.
+  const exercises = item.essays.map(({ key, prompt }) => ({ key, prompt }));
+  // A class's place is no part of it: moving it offers nobody an update.
   const content = [title, durationSec, video.sha256, summaryHtml, captions, questions, exercises];
   return {
     row: {
-      id: classId,
       courseId: parent.courseId,
       disciplineId: parent.id,
+      key: item.key,
       title,
       order,
       durationSec,
@@ -58,7 +52,7 @@ function planClass(item: PreparedClass, order: number, parent: Tables['disciplin
       fingerprint: sha256(JSON.stringify(content)),
       hidden: 0,
     },
-    text: { classId, summaryHtml, captions },
+    text: { summaryHtml, captions },
     questions,
     exercises,
   };
@@ -88,29 +82,39 @@ function reconcile<Row extends { id: string; hidden: 0 | 1 }>(
   ];
 }
 
-function byId<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
+function childRows<Item extends { key: string }>(
+  kind: 'question' | 'exercise',
+  classId: string,
+  items: Item[],
+) {
+  return items.map(({ key, ...columns }, index) => ({
+    ...columns,
+    id: childIdOf(kind, classId, key),
+    classId,
+    order: index + 1,
+    hidden: 0 as const,
+  }));
 }
 
-async function storeContents(tx: Db, classes: ClassPlan[]): Promise<void> {
+async function storeContents(tx: Db, classes: NamedPlan[]): Promise<void> {
   for (const batch of batchesOf(classes)) {
-    const ids = batch.map(({ row }) => row.id);
+    const ids = batch.map(({ classId }) => classId);
     await tx.updateTable('questions').set({ hidden: 1 }).where('classId', 'in', ids).execute();
     await tx.updateTable('exercises').set({ hidden: 1 }).where('classId', 'in', ids).execute();
     await upsert(
       tx,
       'classTexts',
-      batch.map(({ text }) => text),
+      batch.map(({ classId, text }) => ({ classId, ...text })),
     );
     await upsert(
       tx,
       'questions',
-      batch.flatMap(({ questions }) => questions),
+      batch.flatMap(({ classId, questions }) => childRows('question', classId, questions)),
     );
     await upsert(
       tx,
       'exercises',
-      batch.flatMap(({ exercises }) => exercises),
+      batch.flatMap(({ classId, exercises }) => childRows('exercise', classId, exercises)),
     );
   }
 }
@@ -128,14 +132,23 @@ export async function storeSyllabus(
     await tx.selectFrom('classes').selectAll().where('courseId', '=', courseId).execute(),
   );
 
+  const ids = identifyClasses(
+    classes.map(({ row }) => row),
+    [...heldClasses.values()],
+  );
   const counts = { added: 0, updated: 0, unchanged: 0 };
-  const rewritten: ClassPlan[] = [];
-  const wanted = classes.map((plan) => {
-    const held = heldClasses.get(plan.row.id);
+  const rewritten: NamedPlan[] = [];
+  const wanted = classes.map((plan, index) => {
+    const id = ids[index]!;
+    const held = heldClasses.get(id);
     const same = held?.fingerprint === plan.row.fingerprint;
     counts[!held || held.hidden ? 'added' : same ? 'unchanged' : 'updated']++;
-    if (!same) rewritten.push(plan);
-    return { ...plan.row, updatedAt: same ? held.updatedAt : nextStamp(nowMs, held?.updatedAt) };
+    if (!same) rewritten.push({ ...plan, classId: id });
+    return {
+      ...plan.row,
+      id,
+      updatedAt: same ? held.updatedAt : nextStamp(nowMs, held?.updatedAt),
+    };
   });
 
   const disciplineRows = reconcile(heldDisciplines, disciplines);
