@@ -1,3 +1,4 @@
+export { batched } from './batched';
 export { insertOrLock, locking, upsert } from './dialects';
 export { openStore } from './open';
 export { prepared } from './prepared';

@@ -8,7 +8,8 @@ import type { Db, Store } from './store';
 
 export const SQLITE_FILE = 'lectern.sqlite';
 
-const CACHED_STATEMENTS = 300;
+/** Room for each batched query at each of its lengths. */
+const CACHED_STATEMENTS = 1_000;
 
 /** Kysely prepares every query anew; this keeps the statements. */
 function withStatementCache(connection: Sqlite.Database): Db {

@@ -3,7 +3,7 @@ import type { College } from '../../college';
 import type { Contract, Handlers } from '../../http/contract';
 import { limitAttempts, noLimit } from './attempt-limits';
 import { resetPassword, sendResetLink } from './password-reset';
-import { authenticate, signIn, signOut } from './sessions';
+import { createAuthenticator, signIn, signOut } from './sessions';
 
 export interface AccountOptions {
   background: Background;
@@ -21,7 +21,7 @@ export function accountRoutes(
   const logins = rateLimits ? limitAttempts(college, 'login') : noLimit;
   const forgotten = rateLimits ? limitAttempts(college, 'forgot') : noLimit;
   return {
-    authenticate: (authorization) => authenticate(college, background, authorization),
+    authenticate: createAuthenticator(college, background),
     guards: { login: logins.guards, forgotPassword: forgotten.guards },
     handlers: {
       async login({ body, req }) {

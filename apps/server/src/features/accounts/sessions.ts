@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DAY, type Credentials, type RouteAnswer } from '@lectern/domain';
 import type { Background } from '../../background';
 import type { College } from '../../college';
-import { locking, prepared } from '../../database';
+import { batched, locking, prepared, type Tables } from '../../database';
 import { sha256 } from '../../digest';
 import type { Caller } from '../../http/contract';
 import { ApiError } from '../../http/errors';
@@ -11,8 +11,8 @@ import { presentStudent, readStudent } from '../records';
 /** Counted from the last use, so a long holiday offline signs nobody out. */
 const SESSION_LIFE_MS = 180 * DAY;
 
-const selectSession = prepared((db, tokenHash: string) =>
-  db.selectFrom('sessions').select(['studentId', 'expiresMs']).where('tokenHash', '=', tokenHash),
+const selectSessions = prepared((db, ...tokenHashes: string[]) =>
+  db.selectFrom('sessions').selectAll().where('tokenHash', 'in', tokenHashes),
 );
 
 /** Only the hash is stored, so a copy of the database signs nobody in. */
@@ -21,26 +21,38 @@ export function newToken(): { token: string; tokenHash: string } {
   return { token, tokenHash: sha256(token) };
 }
 
-export async function authenticate(
+/** Gives the check of an Authorization header, which asks the database every time. */
+export function createAuthenticator(
   { store, now }: College,
   background: Background,
-  authorization = '',
-): Promise<Caller> {
-  const tokenHash = sha256(/^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '');
-  const [session] = await selectSession(store.db, tokenHash);
-  if (!session || session.expiresMs <= now()) {
-    throw new ApiError('signed_out', 'Your session has ended. Sign in again.');
-  }
-  const expiresMs = Math.floor(now() + SESSION_LIFE_MS);
-  if (expiresMs - session.expiresMs > DAY) {
-    // Not awaited: a read must work while the database is busy or its disk is full.
-    background.run('Extending a session', () =>
-      store.write((tx) =>
-        tx.updateTable('sessions').set({ expiresMs }).where('tokenHash', '=', tokenHash).execute(),
-      ),
-    );
-  }
-  return { studentId: session.studentId, tokenHash };
+): (authorization?: string) => Promise<Caller> {
+  const readSession = batched<string, Tables['sessions'] | undefined>(async (tokenHashes) => {
+    const rows = await selectSessions(store.db, ...tokenHashes);
+    const sessions = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => sessions.get(tokenHash));
+  });
+
+  return async (authorization = '') => {
+    const tokenHash = sha256(/^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '');
+    const session = await readSession(tokenHash);
+    if (!session || session.expiresMs <= now()) {
+      throw new ApiError('signed_out', 'Your session has ended. Sign in again.');
+    }
+    const expiresMs = Math.floor(now() + SESSION_LIFE_MS);
+    if (expiresMs - session.expiresMs > DAY) {
+      // Not awaited: a read must work while the database is busy or its disk is full.
+      background.run('Extending a session', () =>
+        store.write((tx) =>
+          tx
+            .updateTable('sessions')
+            .set({ expiresMs })
+            .where('tokenHash', '=', tokenHash)
+            .execute(),
+        ),
+      );
+    }
+    return { studentId: session.studentId, tokenHash };
+  };
 }
 
 export async function signIn(

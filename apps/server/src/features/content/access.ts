@@ -1,5 +1,6 @@
 import { prepared, type Db, type Tables } from '../../database';
 import { ApiError } from '../../http/errors';
+import { byId } from '../../rows';
 
 export type Enrolment = Pick<Tables['students'], 'courseId' | 'enrolled'>;
 
@@ -8,11 +9,11 @@ type ClassFacts = Pick<
   'courseId' | 'durationSec' | 'videoKey' | 'videoSizeBytes' | 'hidden'
 >;
 
-const selectClass = prepared((db, id: string) =>
+const selectClasses = prepared((db, ...ids: string[]) =>
   db
     .selectFrom('classes')
-    .select(['courseId', 'durationSec', 'videoKey', 'videoSizeBytes', 'hidden'])
-    .where('id', '=', id),
+    .select(['id', 'courseId', 'durationSec', 'videoKey', 'videoSizeBytes', 'hidden'])
+    .where('id', 'in', ids),
 );
 
 export function requireEnrolment(student: Enrolment, courseId = student.courseId): void {
@@ -22,12 +23,25 @@ export function requireEnrolment(student: Enrolment, courseId = student.courseId
   }
 }
 
-/** A class of the student's course, even a hidden one: work done offline on it still counts. */
+/**
+ * Reads the classes at once, and gives the check that one is of a student's course. A hidden class
+ * passes: work done offline on it still counts.
+ */
+export async function readClassGuard(
+  db: Db,
+  ids: string[],
+): Promise<(student: Enrolment, id: string) => ClassFacts> {
+  const classes = byId(await selectClasses(db, ...ids));
+  return (student, id) => {
+    const found = classes.get(id);
+    if (!found) throw new ApiError('not_found', 'There is no such class.');
+    requireEnrolment(student, found.courseId);
+    return found;
+  };
+}
+
 export async function requireClass(db: Db, student: Enrolment, id: string): Promise<ClassFacts> {
-  const [found] = await selectClass(db, id);
-  if (!found) throw new ApiError('not_found', 'There is no such class.');
-  requireEnrolment(student, found.courseId);
-  return found;
+  return (await readClassGuard(db, [id]))(student, id);
 }
 
 /** A question of the student's course, even a withdrawn one. */

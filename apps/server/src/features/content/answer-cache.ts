@@ -1,5 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-import { prepared, type Db, type Store } from '../../database';
+import { batched, prepared, type Db, type Store } from '../../database';
 import { ReadyJson } from '../../http/send-json';
 
 const KEPT_ANSWERS = 500;
@@ -16,14 +15,10 @@ export function createAnswerCache<Answer>(
 ): (key: string) => Promise<ReadyJson<Answer>> {
   const kept = new Map<string, { version: string; ready: Promise<ReadyJson<Answer>> }>();
 
-  let nextRead: Promise<string> | undefined;
-
-  /** Requests that arrive together share one read, which starts after the last of them. */
-  async function readVersion(): Promise<string> {
-    await setImmediate();
-    nextRead = undefined;
-    return (await selectVersion(store.db))[0]!.contentVersion;
-  }
+  const readVersion = batched<void, string>(async (calls) => {
+    const [college] = await selectVersion(store.db);
+    return calls.map(() => college!.contentVersion);
+  });
 
   async function prepare(key: string): Promise<ReadyJson<Answer>> {
     try {
@@ -35,7 +30,7 @@ export function createAnswerCache<Answer>(
   }
 
   return async (key) => {
-    const version = await (nextRead ??= readVersion());
+    const version = await readVersion();
     const held = kept.get(key);
     const entry = held?.version === version ? held : { version, ready: prepare(key) };
     kept.delete(key);

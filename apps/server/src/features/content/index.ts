@@ -1,4 +1,4 @@
-export { requireClass, requireEnrolment, requireQuestion } from './access';
+export { readClassGuard, requireClass, requireEnrolment, requireQuestion } from './access';
 export { courseIdOf } from './ids';
 export type * from './prepared-course';
 export { presentQuestion, readClassContent, readOutline } from './queries';

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, limits, MINUTE, SECOND } from '@lectern/domain';
 import { expect, test } from 'vitest';
+import { progressHandlers } from '.';
 import { ok, outcome, collegeForFile } from '../../../test/fixture';
 
-const { clock, enter } = await collegeForFile();
+const { server, clock, enter } = await collegeForFile();
 
 async function viewer(spec = {}) {
   const entered = await enter(spec);
@@ -36,6 +38,49 @@ test('writes that arrive together all count', async () => {
   const { api, watch } = await viewer();
   await Promise.all(Array.from({ length: 40 }, (_, index) => watch(index * 10, index * 10 + 10)));
   expect((await ok(api('GET', '/sync'))).progress[0].playedRanges).toEqual([[0, 400]]);
+});
+
+test('in one batch, each write merges in turn, and a refused or failing one harms no other', async () => {
+  const [ana, ben] = [await viewer(), await viewer()];
+  await ben.watch(0, 5);
+  const { cursor } = await ok(ben.api('GET', '/sync'));
+  const { saveProgress } = progressHandlers(server.college);
+  const send = (studentId: string, classId: string, from: number) => {
+    const body = { positionSec: from, playedRanges: [[from, from + 10]], updatedAt: clock.at() };
+    return saveProgress({ studentId, params: { classId }, body }).then(
+      ({ maxWatchedSec }) => maxWatchedSec,
+      ({ code }) => code ?? 'failed',
+    );
+  };
+
+  expect(
+    await Promise.all([
+      send(ana.student.id, ana.lesson.id, 0),
+      send(ana.student.id, ben.lesson.id, 0),
+      send(ben.student.id, ben.lesson.id, 20),
+      send(ben.student.id, randomUUID(), 0),
+      send(randomUUID(), ana.lesson.id, 0),
+      send(ana.student.id, ana.lesson.id, 50),
+    ]),
+  ).toEqual([10, 'not_enrolled', 15, 'not_found', 'signed_out', 20]);
+  expect((await ok(ben.api('GET', `/sync?since=${cursor}`))).progress).toMatchObject([
+    { maxWatchedSec: 15 },
+  ]);
+
+  await server.college.store.write((tx) =>
+    tx
+      .updateTable('progress')
+      .set({ clamped: '{' })
+      .where('studentId', '=', ben.student.id)
+      .execute(),
+  );
+  expect(
+    await Promise.all([
+      send(ben.student.id, ben.lesson.id, 90),
+      send(ana.student.id, ana.lesson.id, 90),
+    ]),
+  ).toEqual(['failed', 30]);
+  expect((await ok(ana.api('GET', '/sync'))).progress).toMatchObject([{ maxWatchedSec: 30 }]);
 });
 
 test('stamps from the future are brought back, in the order sent', async () => {

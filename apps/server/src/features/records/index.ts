@@ -1,3 +1,8 @@
 export { StampClamp } from './stamp-clamp';
-export { writeForStudent, type StudentWrite } from './student-writes';
+export {
+  writeForStudent,
+  writeForStudents,
+  type Columns,
+  type StudentWrite,
+} from './student-writes';
 export { presentStudent, readStudent } from './students';

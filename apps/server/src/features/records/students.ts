@@ -14,13 +14,13 @@ const selectStudent = prepared((db, id: string) =>
 );
 
 /** A student can be erased between the check of a token and its use. */
-export function requireStudent<Row>([student]: Row[]): Row {
+export function requireStudent<Row>(student: Row | undefined): Row {
   if (!student) throw new ApiError('signed_out', 'This account no longer exists.');
   return student;
 }
 
 export async function readStudent(db: Db, id: string): Promise<StudentRow> {
-  return requireStudent(await selectStudent(db, id));
+  return requireStudent((await selectStudent(db, id))[0]);
 }
 
 export function presentStudent({

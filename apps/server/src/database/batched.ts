@@ -1,0 +1,63 @@
+import { setImmediate } from 'node:timers/promises';
+
+const MOST_ITEMS = 100;
+/** How long a batch that is stuck, as on a lock, may hold up the next. */
+const PATIENCE_MS = 50;
+
+interface Call<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Lets concurrent calls share their round trips to the database. A batch starts after all of its
+ * calls were made, so none is answered from an older state.
+ *
+ * `run` gives a result for each item, or the error that refuses it. If it throws, each item is run
+ * again alone, so it must be safe to repeat.
+ */
+export function batched<Item, Result>(
+  run: (items: Item[]) => Promise<(Result | Error)[]>,
+): (item: Item) => Promise<Result> {
+  const waiting: Call<Item, Result>[] = [];
+  let draining = false;
+
+  async function settle(calls: Call<Item, Result>[]): Promise<void> {
+    try {
+      const results = await run(calls.map(({ item }) => item));
+      for (const [index, call] of calls.entries()) {
+        const result = results[index] as Result | Error;
+        if (result instanceof Error) call.reject(result);
+        else call.resolve(result);
+      }
+    } catch (error) {
+      if (calls.length === 1) calls[0]!.reject(error);
+      else await Promise.all(calls.map((call) => settle([call])));
+    }
+  }
+
+  async function drain(): Promise<void> {
+    draining = true;
+    while (waiting.length > 0) {
+      // One turn of the event loop gathers the requests that have already arrived.
+      await setImmediate();
+      const settled = settle(waiting.splice(0, MOST_ITEMS));
+      if (waiting.length > 0) continue;
+      await new Promise<void>((next) => {
+        const timer = setTimeout(next, PATIENCE_MS);
+        void settled.then(() => {
+          clearTimeout(timer);
+          next();
+        });
+      });
+    }
+    draining = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, resolve, reject });
+      if (!draining) void drain();
+    });
+}
