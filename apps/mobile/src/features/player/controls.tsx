@@ -3,7 +3,17 @@ import { observer } from 'mobx-react-lite';
 import { ActivityIndicator, View } from 'react-native';
 import type { Video } from '@/platform/video';
 import { useEngine } from '@/shell';
-import { IconButton, Icon, makeStyles, showToast, space, Text, Touchable, useTheme } from '@/ui';
+import {
+  IconButton,
+  Icon,
+  makeStyles,
+  radius,
+  showToast,
+  space,
+  Text,
+  Touchable,
+  useTheme,
+} from '@/ui';
 import { SeekBar, STEP_SEC } from './seek-bar';
 import { formatSpeed } from './words';
 
@@ -109,7 +119,13 @@ const useStyles = makeStyles(({ colors }) => ({
   tool: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   transport: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', gap: space.xl },
   skip: { width: 56, height: 56 },
-  play: { width: 64, height: 64, alignItems: 'center', justifyContent: 'center' },
+  play: {
+    width: 64,
+    height: 64,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // The icon set has none for picture in picture.
   floatIcon: {
     width: 22,
