@@ -41,12 +41,12 @@ async function enrolInDemo(server: TestServer) {
 async function playerOn(phone: Phone) {
   // Notes the second at which each source first played.
   await phone.context.addInitScript(() => {
-    const note = ({ type, target }: Event) => {
-      const { dataset, currentTime } = target as HTMLVideoElement;
-      if (type === 'emptied') delete dataset.from;
-      else dataset.from ??= String(currentTime);
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.onplaying = () => (this.dataset.from ??= String(this.currentTime));
+      this.onemptied = () => delete this.dataset.from;
+      return play.call(this);
     };
-    for (const type of ['emptied', 'playing']) addEventListener(type, note, { capture: true });
   });
   const button = (name: string | RegExp) => phone.page.getByRole('button', { name, exact: true });
   const video = () =>

@@ -49,9 +49,6 @@ class ExpoVideo implements Video {
     const { player } = this;
     // Android starts with this off, whatever the types say.
     player.preservesPitch = true;
-    player.staysActiveInBackground = true;
-    player.showNowPlayingNotification = true;
-    player.audioMixingMode = 'doNotMix';
     player.timeUpdateEventInterval = TICK_SEC;
     player.addListener('timeUpdate', ({ currentTime }) =>
       this.emit({ kind: 'time', positionSec: currentTime, speed: this.speed }),
@@ -77,6 +74,7 @@ class ExpoVideo implements Video {
   play(): void {
     this.shouldPlay = true;
     if (!this.inPlace) return;
+    this.claimAudio();
     this.player.playbackRate = this.speed;
     this.player.play();
   }
@@ -117,6 +115,15 @@ class ExpoVideo implements Video {
     this.source = null;
     this.inPlace = false;
     this.player.release();
+  }
+
+  /** Left until the first play, so that a video on standby disturbs no other app's sound. */
+  private claimAudio(): void {
+    const { player } = this;
+    if (player.staysActiveInBackground) return;
+    player.audioMixingMode = 'doNotMix';
+    player.staysActiveInBackground = true;
+    player.showNowPlayingNotification = true;
   }
 
   /** The one seek of a load. A replaced source may still have failed, which only status tells. */

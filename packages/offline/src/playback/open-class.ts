@@ -6,13 +6,13 @@ import {
   uniteRanges,
   type ClassOutline,
   type PlayedRange,
-  type VideoLink,
 } from '@lectern/domain';
 import { action, computed, computedStruct, makeObservable, observable, reaction, when } from 'mobx';
 import { ClassMaterial } from './class-material';
 import type { Playback } from './playback';
 import { captionAt, firstSkipped } from './timeline';
 import { Transport } from './transport';
+import type { Prepared } from './video-feed';
 import type { VideoPort } from './video-port';
 
 /** The longest that the summary and the sync give way to the first picture. */
@@ -20,12 +20,10 @@ const HEAD_START_MS = 1.5 * SECOND;
 /** Another device's position is offered only when it is further away than this. */
 const SAME_PLACE_SEC = 10;
 
-export interface OpenOptions {
+export interface OpenOptions extends Prepared {
   video: VideoPort;
   /** Opens here instead of where the class was left. */
   atSec?: number;
-  /** A link fetched ahead of time. It is passed over if it has expired. */
-  link?: VideoLink;
 }
 
 /** What is offered when a class has played to its end. */
@@ -49,12 +47,12 @@ export class OpenClass {
   constructor(
     private readonly playback: Playback,
     private readonly openedAs: ClassOutline,
-    { video, atSec, link }: OpenOptions,
+    { video, atSec, ...prepared }: OpenOptions,
   ) {
-    const { core, saver, downloads } = playback;
+    const { core, downloads } = playback;
     const { id } = openedAs;
-    const startSec = atSec ?? saver.heldFor(id)?.positionSec ?? core.progress.resumeAt(openedAs);
-    this.transport = new Transport(playback, video, () => this.outline, startSec, link);
+    const startSec = atSec ?? playback.resumeAt(openedAs);
+    this.transport = new Transport(playback, video, () => this.outline, startSec, prepared);
     this.material = new ClassMaterial(core, id);
     makeObservable<this, 'noticePosition'>(this, {
       positionElsewhere: observable,

@@ -4,6 +4,7 @@ import type { Downloads } from '../downloads';
 import { OpenClass, type OpenOptions } from './open-class';
 import { Preferences } from './preferences';
 import { ProgressSaver } from './progress-saver';
+import type { VideoSource } from './video-port';
 
 /** Watching classes, streamed or downloaded. */
 export class Playback implements Feature {
@@ -25,6 +26,15 @@ export class Playback implements Feature {
     const opened = new OpenClass(this, outline, options);
     this.opened.add(opened);
     return opened;
+  }
+
+  /** Where a class opens, counting what is not stored yet. */
+  resumeAt(outline: ClassOutline): number {
+    return this.saver.heldFor(outline.id)?.positionSec ?? this.core.progress.resumeAt(outline);
+  }
+
+  sourceOf({ title, disciplineId }: ClassOutline, uri: string): VideoSource {
+    return { uri, title, subtitle: this.core.course.disciplineById(disciplineId)?.title ?? '' };
   }
 
   /** For `OpenClass.close`. Answers whether the class was still open. */

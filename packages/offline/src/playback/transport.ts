@@ -1,7 +1,7 @@
-import { SECOND, type ClassOutline, type VideoLink } from '@lectern/domain';
+import { SECOND, type ClassOutline } from '@lectern/domain';
 import { action, computed, makeObservable, observable, reaction } from 'mobx';
 import type { Playback } from './playback';
-import { VideoFeed, type FeedState } from './video-feed';
+import { VideoFeed, type FeedState, type Prepared } from './video-feed';
 import type { Reading, VideoEvent, VideoPort } from './video-port';
 import { WatchMeter } from './watch-meter';
 
@@ -25,6 +25,8 @@ export class Transport {
   private waiting = true;
   private readonly meter: WatchMeter;
   private loadedAtSec = 0;
+  /** Set for the first source only, when the video holds it already. */
+  private preloadedAtSec?: number;
   private saved: { atMs: number; positionSec: number };
   private failedAtMs: number | null = null;
   private cancelStallTimer?: () => void;
@@ -35,7 +37,7 @@ export class Transport {
     private readonly video: VideoPort,
     private readonly outline: () => ClassOutline,
     startSec: number,
-    link?: VideoLink,
+    prepared: Prepared,
   ) {
     const { core, downloads, preferences } = playback;
     this.positionSec = this.withinClass(startSec);
@@ -71,7 +73,8 @@ export class Transport {
         (state) => this.followFeed(state),
       ),
     ];
-    void this.feed.open(link);
+    this.preloadedAtSec = prepared.file?.atSec;
+    void this.feed.open(prepared);
   }
 
   /** The position for a screen, which then redraws only once a second. */
@@ -149,11 +152,14 @@ export class Transport {
 
   private load(uri: string): void {
     if (this.now() - (this.failedAtMs ?? Infinity) > RESUME_WITHIN_MS) this.wantsToPlay = false;
-    const { title, disciplineId } = this.outline();
-    const subtitle = this.playback.core.course.disciplineById(disciplineId)?.title ?? '';
     this.loadedAtSec = this.positionSec;
     this.meter.moveTo(this.positionSec);
-    this.video.load({ uri, title, subtitle }, this.positionSec);
+    if (this.preloadedAtSec === undefined) {
+      this.video.load(this.playback.sourceOf(this.outline(), uri), this.positionSec);
+    } else if (this.preloadedAtSec !== this.positionSec) {
+      this.video.seek(this.positionSec);
+    }
+    this.preloadedAtSec = undefined;
     if (this.wantsToPlay) this.video.play();
     this.watchForStall();
   }

@@ -3,6 +3,7 @@ import { action, makeObservable, observableRef, reaction } from 'mobx';
 import type { Failure } from '../api/outcome';
 import type { Core } from '../core';
 import type { Downloads } from '../downloads';
+import type { LoadedFile } from './standby';
 
 /** A link this close to its expiry is not worth starting with. */
 const LINK_MARGIN_MS = 30 * SECOND;
@@ -24,6 +25,13 @@ export type FeedState =
   | { kind: 'file' }
   | { kind: 'stream'; link: VideoLink }
   | { kind: 'failed'; trouble: Trouble };
+
+/** What was made ready before the class was opened. */
+export interface Prepared {
+  /** Passed over if it has expired. */
+  link?: VideoLink;
+  file?: LoadedFile;
+}
 
 /** Finds the address that a class plays from, and another when that one stops working. */
 export class VideoFeed {
@@ -54,19 +62,16 @@ export class VideoFeed {
   }
 
   /** Uses the downloaded file if there is one, and otherwise the stream. */
-  async open(prepared?: VideoLink): Promise<void> {
+  async open({ link, file }: Prepared = {}): Promise<void> {
     this.show({ kind: 'opening' });
     this.renewed = false;
     const search = this.newSearch();
+    if (file) return this.deliverFile(file);
     const local = await this.downloads.open(this.classId);
-    if (local.kind === 'ready') {
-      if (search !== this.search) return local.release();
-      this.deliver({ kind: 'file' }, local.uri);
-      this.releaseFile = local.release;
-      return;
-    }
+    if (local.kind === 'ready')
+      return search === this.search ? this.deliverFile(local) : local.release();
     if (search !== this.search) return;
-    if (prepared && this.isFresh(prepared)) return this.deliverLink(prepared);
+    if (link && this.isFresh(link)) return this.deliverLink(link);
     await this.stream(local.kind === 'expired' ? { kind: 'download-expired' } : undefined);
   }
 
@@ -114,6 +119,11 @@ export class VideoFeed {
 
   private isFresh(link: VideoLink): boolean {
     return Date.parse(link.expiresAt) - this.core.device.now() > LINK_MARGIN_MS;
+  }
+
+  private deliverFile({ uri, release }: Pick<LoadedFile, 'uri' | 'release'>): void {
+    this.deliver({ kind: 'file' }, uri);
+    this.releaseFile = release;
   }
 
   private deliverLink(link: VideoLink): void {

@@ -1,8 +1,9 @@
 import { DAY, HOUR } from '@lectern/domain';
 import { describe, expect, it, vi } from 'vitest';
+import { Standby } from '../../src/playback';
 import { RESUME_WITHIN_MS, STALL_MS } from '../../src/playback/transport';
 import { openClassroom } from './classroom';
-import type { FakeVideo } from './fake-video';
+import { FakeVideo } from './fake-video';
 
 async function statusOfSource(video: FakeVideo, place: number): Promise<number> {
   const answer = await fetch(video.sources.at(place)!.uri);
@@ -130,6 +131,46 @@ describe('a stream', () => {
     await leave();
     await Promise.all([phone.sync(), ...phone.link.onTheWire]);
     expect(video.sources).toHaveLength(1);
+  });
+});
+
+describe('a download on standby', () => {
+  async function standBy() {
+    const room = await openClassroom();
+    const { playback, progress } = room.phone.engine;
+    const [outline] = room.classes;
+    await room.download();
+    await progress.save(outline, 252, []);
+    const video = new FakeVideo((ms) => room.clock.advance(ms));
+    const standby = new Standby(playback, outline, video);
+    await vi.waitFor(() => expect(video.positionSec).toBe(252));
+    const open = () => playback.open(outline, { video, file: standby.take() });
+    return { ...room, outline, video, standby, open };
+  }
+
+  it('is silent, and then plays without loading again from the latest position', async () => {
+    const { video, open, phone, outline, stored } = await standBy();
+    expect(video.playing).toBe(false);
+    await phone.engine.progress.save(outline, 300, []);
+    const opened = open();
+    await video.run(5);
+    opened.close();
+    expect(video.sources).toHaveLength(1);
+    await vi.waitFor(() => expect(stored()?.playedRanges).toEqual([[300, 305]]));
+  });
+
+  it('is loaded afresh if it failed meanwhile', async () => {
+    const { video, open } = await standBy();
+    video.fail();
+    open();
+    await vi.waitFor(() => expect(video).toMatchObject({ positionSec: 252, playing: true }));
+  });
+
+  it('lets go of its file when it is not used', async () => {
+    const { standby, phone, outline } = await standBy();
+    standby.close();
+    await phone.engine.downloads.remove([outline.id]);
+    await vi.waitFor(() => expect(phone.downloadFakes.usedBytes).toBe(0));
   });
 });
 

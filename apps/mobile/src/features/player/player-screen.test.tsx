@@ -187,6 +187,24 @@ test("a download plays from a file with the extension that Apple's player needs"
   expect(player.log.sources[0]?.uri).toMatch(/^file:.*\.mp4$/);
 });
 
+test("Home's download waits without claiming the sound, and Continue plays that player", async () => {
+  const course = await app.college.addCourse();
+  const outline = course.disciplines[0]!.classes[0]!;
+  const engine = await app.signIn(await app.college.addStudent());
+  await engine.progress.save(outline, 252, []);
+  await engine.downloads.request([outline.id]);
+  await engine.downloads.settled();
+  await app.open('/');
+  await waitFor(() => expect(players.at(-1)?.currentTime).toBe(252));
+  const player = players.at(-1)!;
+  expect(player).toMatchObject({ playing: false, showNowPlayingNotification: false });
+
+  await press(/Continue/);
+  expect(await screen.findByRole('tab', { name: 'Summary' })).toBeVisible();
+  expect(players.at(-1)).toBe(player);
+  expect(player).toMatchObject({ playing: true, log: { seeks: [252], released: false } });
+});
+
 test('fullscreen turns the phone, and the back gesture only turns it back', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const { player } = await openClass();

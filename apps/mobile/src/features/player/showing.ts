@@ -5,7 +5,7 @@ import { createVideo, type Video } from '@/platform/video';
 /** A class that no screen has claimed by then is stopped. */
 const UNCLAIMED_MS = 10 * SECOND;
 
-type Start = Omit<OpenOptions, 'video'>;
+type Start = Omit<OpenOptions, 'video'> & { video?: Video };
 
 /** An open class with the video that plays it. */
 export interface Showing {
@@ -17,7 +17,7 @@ let ahead: { playback: Playback; showing: Showing; timer: ReturnType<typeof setT
   null;
 
 function begin(playback: Playback, outline: ClassOutline, start: Start): Showing {
-  const video = createVideo();
+  const video = start.video ?? createVideo();
   return { video, opened: playback.open(outline, { ...start, video }) };
 }
 
