@@ -165,8 +165,8 @@ test('acceptance check 4: a class downloaded and never opened works in airplane 
   await shown(/1 of 5/);
   await page.goBack();
 
-  await page.getByRole('slider').press('End');
   await press('Play');
+  await page.getByRole('slider').press('End');
   await shown(/The next class, .*, isn't downloaded/);
   await expectAccessible(phone, 'ended');
   await button('All classes').click();
