@@ -51,6 +51,9 @@ async function recover(world: World): Promise<void> {
   await world.settle();
 
   for (const phone of world.phones) {
+    // Only a request shows that a sign-in has ended.
+    await phone.usable?.sync.runNow();
+    await world.settle();
     if (phone.usable?.account.student.id !== world.student.id) {
       await phone.session.signOut({ keepDownloads: false });
       await phone.signIn(world.student);
