@@ -6,6 +6,8 @@ const DEADLOCK_TRIES = 5;
 
 // Writes read under a row lock and must then see the latest rows. It also avoids gap locks.
 const readCommitted = CompiledQuery.raw('set session transaction isolation level read committed');
+// Whatever the server's own mode: NO_BACKSLASH_ESCAPES would undo the driver's quoting of text.
+const strictMode = CompiledQuery.raw("set session sql_mode = 'TRADITIONAL'");
 
 export function openMysql(uri: string): Store {
   const db: Db = new Kysely({
@@ -13,6 +15,7 @@ export function openMysql(uri: string): Store {
       pool: createPool({ uri }),
       async onCreateConnection(connection) {
         await connection.executeQuery(readCommitted);
+        await connection.executeQuery(strictMode);
       },
     }),
   });

@@ -14,6 +14,8 @@ export default async function setup(project: TestProject) {
     '--skip-log-bin',
     '--innodb-flush-method=nosync',
     '--performance-schema=OFF',
+    // Text must survive a server that is set up like this.
+    '--sql-mode=NO_BACKSLASH_ESCAPES',
   );
   project.config.env = { ...project.config.env, LECTERN_TEST_MYSQL: mysql.url };
   return () => mysql.stop();
