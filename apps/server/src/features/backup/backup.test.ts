@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR } from '@lectern/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ok, onMysql, collegeForFile } from '../../../test/fixture';
 import { studentWithRequests } from '../../../test/requests';
 import { createClient, startTestServer } from '../../../test/support';
+import { SQLITE_FILE } from '../../database';
 import { photoFolder } from '../essays';
 
 const college = await collegeForFile();
@@ -39,6 +40,7 @@ describe.skipIf(onMysql)('on SQLite', () => {
     expect(await server.admin('backup', folder)).toContain('videos: 1, photos: 1');
     busy = false;
     await load;
+    expect((await stat(join(folder, SQLITE_FILE))).mode & 0o777).toBe(0o600);
 
     const restored = await restore(folder, api.token);
     expect((await ok(restored('GET', '/sync'))).answers).toEqual(

@@ -1,5 +1,5 @@
 import { constants } from 'node:fs';
-import { chmod, copyFile, readdir, rename } from 'node:fs/promises';
+import { copyFile, readdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { AdminError } from '../../admin/context';
@@ -87,8 +87,9 @@ export async function backUp(
     throw new AdminError(`${folder} is not empty. Give each backup a new folder.`);
   }
   const copy = join(folder, `${SQLITE_FILE}.partial`);
+  // Private from its first byte: it holds password hashes and the signing secret.
+  await writeFile(copy, '', { mode: 0o600 });
   withDatabase(join(dataDir, SQLITE_FILE), (db) => db.prepare('vacuum into ?').run(copy));
-  await chmod(copy, 0o600);
 
   const photoCounts = await copyPhotos(dataDir, folder, copy);
   const videoNames = withVideos ? await namesIn(videoFolder(dataDir)) : [];
