@@ -21,6 +21,12 @@ export async function makeFolder(folder: string): Promise<void> {
   }
 }
 
+/** A path for unfinished work, which `deletePartials` clears if its writer is killed. */
+export async function newPartial(folder: string): Promise<string> {
+  await makeFolder(folder);
+  return join(folder, randomUUID() + PARTIAL);
+}
+
 /**
  * Writes a file whole or not at all, by default for its owner's eyes only. Its name is asked for
  * last, so it may depend on the bytes.
@@ -31,8 +37,7 @@ export async function writeDurably(
   name: () => string,
   mode = 0o600,
 ): Promise<void> {
-  await makeFolder(folder);
-  const partial = join(folder, randomUUID() + PARTIAL);
+  const partial = await newPartial(folder);
   try {
     await writeFile(partial, source, { flush: true, mode });
     await rename(partial, join(folder, name()));

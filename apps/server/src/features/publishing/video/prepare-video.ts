@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, statSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { limits } from '@lectern/domain';
 import type { College } from '../../../college';
 import { sha256 } from '../../../digest';
+import { newPartial } from '../../../durable-files';
 import { FileProblem } from '../../../input/findings';
 import { checkFile } from '../../../input/read-file';
-import { storeVideo } from '../../media';
+import { storeVideo, videoFolder } from '../../media';
 import { publishLimits } from '../limits';
 import { type ConversionPlan, convert, FfmpegMissing, planConversion } from './ffmpeg';
 import { recallVideo, rememberVideo, type PreparedVideo } from './known-videos';
@@ -102,9 +102,8 @@ async function convertIn(
   onProgress: OnProgress,
 ): Promise<PreparedVideo> {
   // Not the system's temporary folder, which is often too small for a lecture.
-  const workFolder = await mkdtemp(join(college.config.dataDir, 'converting-'));
+  const target = await newPartial(videoFolder(college.config.dataDir));
   try {
-    const target = join(workFolder, 'video.mp4');
     const report = (seconds: number): void => onProgress(seconds / (plan.seconds ?? Infinity));
     await withFfmpeg(reason, convert({ source: path, target, plan }, report));
 
@@ -120,7 +119,7 @@ async function convertIn(
     checkLength(result.seconds);
     return await copyIn(college, { path: target, seconds: result.seconds });
   } finally {
-    await rm(workFolder, { recursive: true, force: true });
+    await rm(target, { force: true });
   }
 }
 

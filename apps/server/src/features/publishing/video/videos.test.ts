@@ -171,9 +171,8 @@ test.each([
   const { source, server, publish } = await courseWith(name, undefined, 10);
   await truncate(source, Math.floor((await readFile(source)).length / 2));
   await expect(publish()).rejects.toThrow(cause);
-  expect((await readdir(server.dataDir)).filter((entry) => entry.startsWith('converting'))).toEqual(
-    [],
-  );
+  const left = await readdir(server.dataDir, { recursive: true });
+  expect(left.filter((entry) => entry.endsWith('.partial'))).toEqual([]);
 });
 
 test('refuses text, sound alone and a playlist of other files', async () => {
