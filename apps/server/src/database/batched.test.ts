@@ -9,19 +9,23 @@ test('calls made together share a run, in batches of bounded size', async () => 
   expect(run.mock.calls.map(([batch]) => batch.length)).toEqual([100, 50]);
 });
 
-test('a call never joins a run that has begun, and a stuck run does not stop it', async () => {
-  const [begun, stuck] = [Promise.withResolvers(), Promise.withResolvers()];
+test('a call never joins a run that has begun, and stuck runs do not stop it', async () => {
+  const stuck = Promise.withResolvers();
+  let begun = 0;
   let state = 'signed in';
   const read = batched(async (items: string[]) => {
     const seen = state;
-    begun.resolve(undefined);
-    if (items.includes('first')) await stuck.promise;
+    begun++;
+    if (items.includes('slow')) await stuck.promise;
     return items.map(() => seen);
   });
-  const first = read('first');
-  await begun.promise;
+  const slow = [];
+  for (const runs of [1, 2, 3]) {
+    slow.push(read('slow'));
+    await vi.waitUntil(() => begun === runs, { timeout: 20_000 });
+  }
   state = 'revoked';
-  expect(await read('second')).toBe('revoked');
+  expect(await read('quick')).toBe('revoked');
   stuck.resolve(undefined);
-  expect(await first).toBe('signed in');
+  expect(await Promise.all(slow)).toEqual(['signed in', 'signed in', 'signed in']);
 });

@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 
 const MOST_ITEMS = 100;
-/** How long a batch that is stuck, as on a lock, may hold up the next. */
+/** One batch can work while another waits for the disk. More would only make them smaller. */
+const LANES = 2;
+/** How long a batch that is stuck, as on a lock, keeps its lane. */
 const PATIENCE_MS = 50;
 
 interface Call<Item, Result> {
@@ -21,7 +23,8 @@ export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | Error)[]>,
 ): (item: Item) => Promise<Result> {
   const waiting: Call<Item, Result>[] = [];
-  let draining = false;
+  let busyLanes = 0;
+  let gathering = false;
 
   async function settle(calls: Call<Item, Result>[]): Promise<void> {
     try {
@@ -37,27 +40,27 @@ export function batched<Item, Result>(
     }
   }
 
-  async function drain(): Promise<void> {
-    draining = true;
-    while (waiting.length > 0) {
-      // One turn of the event loop gathers the requests that have already arrived.
-      await setImmediate();
-      const settled = settle(waiting.splice(0, MOST_ITEMS));
-      if (waiting.length > 0) continue;
-      await new Promise<void>((next) => {
-        const timer = setTimeout(next, PATIENCE_MS);
-        void settled.then(() => {
-          clearTimeout(timer);
-          next();
-        });
-      });
-    }
-    draining = false;
+  async function runNext(): Promise<void> {
+    if (gathering || waiting.length === 0 || busyLanes === LANES) return;
+    // One turn of the event loop gathers the requests that have already arrived.
+    gathering = true;
+    await setImmediate();
+    gathering = false;
+
+    busyLanes++;
+    const settled = settle(waiting.splice(0, MOST_ITEMS));
+    void runNext();
+    const patience = Promise.withResolvers<void>();
+    const timer = setTimeout(patience.resolve, PATIENCE_MS);
+    await Promise.race([settled, patience.promise]);
+    clearTimeout(timer);
+    busyLanes--;
+    void runNext();
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!draining) void drain();
+      void runNext();
     });
 }
