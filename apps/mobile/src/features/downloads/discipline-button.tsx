@@ -5,6 +5,8 @@ import { useEngine } from '@/shell';
 import { Button, formatBytes, plural } from '@/ui';
 import { request } from './actions';
 
+const openDownloads = (): void => router.push('/downloads');
+
 /** Downloads a discipline, or the rest of it, and shows the size first. */
 export const DownloadDisciplineButton = observer(function DownloadDisciplineButton(props: {
   disciplineId: string;
@@ -26,13 +28,18 @@ export const DownloadDisciplineButton = observer(function DownloadDisciplineButt
       />
     );
   }
+  const failed = classes.filter(({ id }) => downloads.of(id)?.state === 'failed').length;
+  if (failed > 0) {
+    const label = `${plural(failed, 'download')} failed`;
+    return <Button variant="danger" icon="alert-circle" label={label} onPress={openDownloads} />;
+  }
   const unfinished = classes.filter(({ id }) => !downloads.isDownloaded(id)).length;
   return (
     <Button
       variant="soft"
       icon={unfinished > 0 ? 'hourglass-outline' : 'checkmark-circle'}
       label={unfinished > 0 ? `${plural(unfinished, 'class')} in the queue` : 'All downloaded'}
-      onPress={() => router.push('/downloads')}
+      onPress={openDownloads}
     />
   );
 });
