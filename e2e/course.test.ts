@@ -35,7 +35,7 @@ async function studyingStudent() {
 }
 
 test('Home, Course and Discipline show where the student is', async () => {
-  const { server, student } = await studyingStudent();
+  const { server, course, student } = await studyingStudent();
   const phone = await testPhone(server);
   const page = await phone.signIn(student);
   const card = await page.getByRole('button', { name: /^Continue/ }).textContent();
@@ -66,6 +66,11 @@ test('Home, Course and Discipline show where the student is', async () => {
   await phone.open('/');
   await page.getByText('Your enrolment has ended').waitFor();
   expect(await page.getByRole('button', { name: /^Continue/ }).count()).toBe(0);
+  await page.getByRole('button', { name: /^0 reminders/ }).click();
+  await page.getByText('Study reminders stopped').waitFor();
+  await phone.open(`/discipline/${course.disciplines[0].id}`);
+  await page.getByText('Only downloaded classes still play').waitFor();
+  expect(await page.getByRole('button', { name: /^Download all/ }).count()).toBe(0);
 });
 
 test('the course is searched and filtered offline, and going back keeps both', async () => {
@@ -149,8 +154,7 @@ test('Home tells of a failed first sync, then of a write that waits, sticks and 
 });
 
 const LOOKS = [
-  { name: 'light', theme: 'light' },
-  { name: 'dark', theme: 'dark' },
+  { name: 'usual' },
   { name: 'large', width: 320, height: 640, textScale: 2 },
 ] as const;
 

@@ -9,6 +9,7 @@ import { List, ProgressBar, Screen, ScreenTitle, space, StateView } from '@/ui';
 import { ClassRow } from './class-row';
 import { describeCompletion } from './completion';
 import { CoursePending } from './course-pending';
+import { EnrolmentEnded } from './enrolment-ended';
 import { NoClasses } from './no-classes';
 
 export const DisciplineScreen = observer(function DisciplineScreen(props: {
@@ -39,14 +40,19 @@ const DisciplineHeader = observer(function DisciplineHeader(props: {
   discipline: Discipline;
 }): ReactElement {
   const { discipline } = props;
-  const completion = useEngine().progress.completionOf(discipline);
+  const { account, progress } = useEngine();
+  const completion = progress.completionOf(discipline);
   return (
     <>
       <View style={{ gap: space.xs, marginBottom: space.xs }}>
         <ScreenTitle title={discipline.title} caption={describeCompletion(completion)} />
         <ProgressBar percent={completion.percent} label="Discipline completed" />
       </View>
-      <DownloadDisciplineButton disciplineId={discipline.id} />
+      {account.enrolled ? (
+        <DownloadDisciplineButton disciplineId={discipline.id} />
+      ) : (
+        <EnrolmentEnded />
+      )}
     </>
   );
 });

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useEngine } from '@/shell';
 import { Banner, plural, showToast } from '@/ui';
+import { EnrolmentEnded } from './enrolment-ended';
 
 /** What the student should know before studying: enrolment, connection and unsent work. */
 export const SyncNotices = observer(function SyncNotices(): ReactElement {
@@ -18,13 +19,7 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
 
   return (
     <>
-      {!account.enrolled && (
-        <Banner
-          tint="due"
-          title="Your enrolment has ended"
-          message="Classes no longer play, but your progress is kept. Contact your college to enrol again."
-        />
-      )}
+      {!account.enrolled && <EnrolmentEnded />}
       {device.offline && (
         <Banner
           icon="cloud-offline-outline"
@@ -41,7 +36,7 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
           icon="sync-outline"
           title="Couldn't check for updates"
           message={sync.failure.message}
-          action={{ label: 'Retry', onPress: () => void sync.runNow() }}
+          action={{ label: 'Try again', onPress: () => void sync.runNow() }}
         />
       )}
       {stuck && (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useEngine } from '@/shell';
 import { Button, plural, Sheet, Text } from '@/ui';
 import { NoticeCard } from './notice-card';
-import { describeDue } from './wording';
+import { describeDue, explainNothingDue } from './wording';
 
 interface DueRemindersSheetProps {
   visible: boolean;
@@ -16,19 +16,17 @@ export const DueRemindersSheet = observer(function DueRemindersSheet({
   visible,
   onClose,
 }: DueRemindersSheetProps): ReactElement {
-  const { reminders } = useEngine();
-  const { due, prefs } = reminders;
+  const engine = useEngine();
+  const { reminders } = engine;
+  const { due } = reminders;
   const newest = due.at(-1)?.text;
-  const nothingDue = prefs.studyReminders
-    ? 'Nothing is due. You get a reminder on each day that you have not watched a class.'
-    : 'Study reminders are switched off.';
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
       title={newest ? plural(due.length, 'reminder') : 'Reminders'}
     >
-      <Text tone="muted">{newest ? describeDue(due) : nothingDue}</Text>
+      <Text tone="muted">{newest ? describeDue(due) : explainNothingDue(engine)}</Text>
       {newest && (
         <NoticeCard
           text={newest}

@@ -1,4 +1,5 @@
 import type { Notice } from '@lectern/domain/reminders';
+import type { Engine } from '@lectern/offline';
 import type { ActionOutcome } from '@lectern/offline/reminders';
 import { formatDay, formatTime } from '@/ui';
 
@@ -9,6 +10,14 @@ export function describeDue([oldest]: Notice[]): string {
   if (!oldest) return 'None due';
   const day = formatDay(oldest.at);
   return `Due since ${day === 'today' ? formatTime(oldest.at) : day}`;
+}
+
+export function explainNothingDue({ account, progress, reminders }: Engine): string {
+  if (!account.enrolled) return 'Study reminders stopped when your enrolment ended.';
+  if (!reminders.prefs.studyReminders) return 'Study reminders are switched off.';
+  return 'target' in progress.nextStep
+    ? 'Nothing is due. You get a reminder on each day that you have not watched a class.'
+    : 'You have no class left to watch. Reminders start again when one is added.';
 }
 
 /** What to tell the student after an action, if anything. */
