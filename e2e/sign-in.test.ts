@@ -54,9 +54,8 @@ test('a forgotten password is reset through the link, which the service worker l
   const { server, student, phone } = await setUp();
   const page = await phone.open();
   await phone.installed();
-  await page.getByRole('button', { name: 'Forgot password?' }).click();
-  await page.getByRole('button', { name: 'Send link' }).waitFor();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(student.email);
+  await page.getByRole('button', { name: 'Forgot password?' }).click();
   await page.getByRole('button', { name: 'Send link' }).click();
   await page.getByText('Check your e-mail').waitFor();
 

@@ -1,5 +1,6 @@
 import { emailSchema } from '@lectern/domain';
 import type { Failure } from '@lectern/offline';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useSession } from '@/shell';
 import { Banner, Button, goBack } from '@/ui';
@@ -14,7 +15,8 @@ type Request =
 
 export function ForgotPasswordScreen(): ReactElement {
   const session = useSession();
-  const [email, setEmail] = useState('');
+  const { email: typed = '' } = useLocalSearchParams();
+  const [email, setEmail] = useState(String(typed));
   const [request, setRequest] = useState<Request>({ kind: 'editing' });
 
   async function send(): Promise<void> {

@@ -100,7 +100,9 @@ export function SignInScreen(): ReactElement {
           label="Forgot password?"
           variant="quiet"
           compact
-          onPress={() => router.push('/forgot-password')}
+          onPress={() =>
+            router.push({ pathname: '/forgot-password', params: email ? { email } : {} })
+          }
         />
       </View>
     </Door>
