@@ -20,7 +20,7 @@ export const EssayScreen = observer(function EssayScreen(props: {
 
   const frame = {
     title: 'Essay',
-    caption: course.classById(classId)?.title,
+    overline: course.classById(classId)?.title,
     back: `/class/${classId}`,
   } as const;
   const prompt = exercise && (

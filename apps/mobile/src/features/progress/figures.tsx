@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useEngine } from '@/shell';
-import { Card, Divider, formatCount, IconTile, ListRow, plural, ProgressBar } from '@/ui';
+import { Card, Divider, formatCount, IconTile, ListRow, plural, ProgressBar, Text } from '@/ui';
 
 export const Figures = observer(function Figures(): ReactElement {
   const { answers, essays, progress } = useEngine();
@@ -34,8 +34,13 @@ export const Figures = observer(function Figures(): ReactElement {
             ? `${formatCount(accuracy.correct)} of ${formatCount(accuracy.answered)} right on the latest attempt`
             : "Take a quiz from a class's Exercises tab"
         }
-        status={answered ? syncing : null}
-      />
+      >
+        {answered && (
+          <Text variant="caption" strong tone={syncing.tone}>
+            {syncing.text}
+          </Text>
+        )}
+      </ListRow>
       <Divider />
       <ListRow
         plain

@@ -14,9 +14,11 @@ export interface ScreenTitleProps {
   actions?: ReactNode;
 }
 
+const LONG_TITLE = 36;
+
 export function ScreenTitle({ title, overline, caption, actions }: ScreenTitleProps): ReactElement {
-  // Twice the display size would break single words across lines on a phone.
-  const variant = useTextScale() > LARGE_TEXT ? 'title' : 'display';
+  // At the display size, large text breaks words and a long name takes a third of the screen.
+  const variant = useTextScale() > LARGE_TEXT || title.length > LONG_TITLE ? 'title' : 'display';
   return (
     <View style={styles.row}>
       <View style={styles.words}>
@@ -34,7 +36,7 @@ export function ScreenTitle({ title, overline, caption, actions }: ScreenTitlePr
           </Text>
         )}
       </View>
-      {actions}
+      {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -50,6 +52,8 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingBottom: space.xs },
   words: { flex: 1 },
+  // Controls are taller than the title, which must not move when they appear.
+  actions: { flexDirection: 'row', marginVertical: -space.sm },
   caption: { marginTop: space.xs },
   section: { marginTop: space.xs },
 });

@@ -36,7 +36,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {!stacked && leading}
       <View style={styles.words}>
         {stacked && <View style={styles.above}>{leading}</View>}
-        <Text variant="heading" numberOfLines={props.titleLines}>
+        <Text variant="heading" numberOfLines={props.titleLines} style={styles.title}>
           {title}
         </Text>
         {Boolean(caption || status) && (
@@ -83,6 +83,8 @@ const styles = StyleSheet.create({
   },
   beforeTrailing: { paddingRight: 0 },
   words: { flex: 1 },
+  // A right-to-left title would otherwise drift away from its caption.
+  title: { textAlign: 'left' },
   above: { alignSelf: 'flex-start', marginBottom: space.xs },
   extra: { marginTop: 6 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, paddingLeft: space.xs },

@@ -5,10 +5,17 @@ import { radius, space } from '../theme/tokens';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** A small second line, such as a count. */
+  detail?: string;
+}
+
 export interface SegmentedProps<Value> {
   /** What a screen reader calls the group. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   /** `tab` where the segments switch between panels. */
@@ -40,6 +47,11 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
               >
                 {option.label}
               </Text>
+              {option.detail !== undefined && (
+                <Text variant="small" center color={chosen ? colors.brand : tints.neutral.ink}>
+                  {option.detail}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -61,6 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: 6,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
   },
   chosen: { backgroundColor: colors.raised },

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { radius, size, space } from '../theme/tokens';
+import { LARGE_TEXT, radius, size, space } from '../theme/tokens';
 import type { Action } from './banner';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -38,6 +39,7 @@ export function ToastHost(): ReactElement {
 function ToastBody(params: ToastConfigParams<ToastOptions>): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const stacked = useTextScale() > LARGE_TEXT;
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   if (!params.isVisible) return null;
   const { action, error } = params.props;
@@ -49,7 +51,7 @@ function ToastBody(params: ToastConfigParams<ToastOptions>): ReactElement | null
       </Text>
       {action && (
         <Touchable
-          style={styles.action}
+          style={[styles.action, stacked && styles.ownLine]}
           onPress={() => {
             Toast.hide();
             action.onPress();
@@ -69,8 +71,9 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     width: '92%',
     maxWidth: size.column,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: space.lg,
     borderRadius: radius.lg,
     backgroundColor: colors.toast,
@@ -78,4 +81,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   message: { flex: 1, paddingVertical: 14 },
   action: { maxWidth: '50%', alignItems: 'center', justifyContent: 'center' },
+  ownLine: { width: '100%', maxWidth: '100%', alignItems: 'flex-end', paddingBottom: space.md },
 }));

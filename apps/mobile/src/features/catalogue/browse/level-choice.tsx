@@ -1,6 +1,6 @@
 import { type Level, levelSchema } from '@lectern/domain';
 import { memo, type ReactElement } from 'react';
-import { formatCount, formatLevel, LARGE_TEXT, Segmented, useTextScale } from '@/ui';
+import { formatCount, formatLevel, Segmented } from '@/ui';
 
 interface LevelChoiceProps {
   level: Level | null;
@@ -11,12 +11,10 @@ interface LevelChoiceProps {
 
 export const LevelChoice = memo(function LevelChoice(props: LevelChoiceProps): ReactElement {
   const { level, counts, onChange } = props;
-  // At large text sizes the segments stack, and each then has room for its count.
-  const separator = useTextScale() > LARGE_TEXT ? ' ' : '\n';
   const options = [null, ...levelSchema.options].map((value) => {
     const count = counts && (value ? counts[value] : counts.undergraduate + counts.postgraduate);
-    const name = value ? formatLevel(value) : 'All';
-    return { value, label: name + separator + (count === null ? '…' : formatCount(count)) };
+    const label = value ? formatLevel(value) : 'All';
+    return { value, label, detail: count === null ? '…' : formatCount(count) };
   });
   return (
     <Segmented
