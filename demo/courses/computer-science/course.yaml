@@ -88,10 +88,12 @@ disciplines:
             stem: |-
               What does this function return for the root of a non-empty search tree?
 
-              `def mystery(node):`
-              `    while node.left:`
-              `        node = node.left`
-              `    return node.key`
+              ```python
+              def mystery(node):
+                  while node.left:
+                      node = node.left
+                  return node.key
+              ```
             options: [The smallest key, The largest key, The deepest key, The key inserted first]
             correctIndex: 0
             explanation: Following `node.left` always leads to smaller keys. Once there is no left child, no smaller key exists.
