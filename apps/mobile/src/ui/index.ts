@@ -23,6 +23,7 @@ export * from './components/touchable';
 export * from './format';
 export * from './go-back';
 export * from './theme/text-size';
+export * from './theme/use-is-narrow';
 export * from './theme/theme-choice';
 export * from './theme/theme-context';
 export * from './theme/themes';

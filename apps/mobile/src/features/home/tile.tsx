@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, type IconName, IconTile, Text, type Tint, useTextScale } from '@/ui';
+import { StyleSheet, View } from 'react-native';
+import { Card, type IconName, IconTile, Text, type Tint, useIsNarrow, useTextScale } from '@/ui';
 
 interface TileProps {
   icon: IconName;
@@ -15,7 +15,7 @@ interface TileProps {
 /** One of Home's bento tiles. They stand two to a row, or one at large text sizes. */
 export function Tile({ icon, tint, title, caption, subject, onPress }: TileProps): ReactElement {
   const stacked = useTextScale() > 1.2;
-  const narrow = useWindowDimensions().width < 360;
+  const narrow = useIsNarrow();
   return (
     <Card
       aria-label={subject && `${subject}: ${title}, ${caption}`}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { radius, space } from '../theme/tokens';
+import { LARGE_TEXT, radius, space } from '../theme/tokens';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -26,6 +27,8 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
   const { label, options, value, onChange, role = 'radio' } = props;
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  // Stacked segments have room for a detail beside the label.
+  const stacked = useTextScale() > LARGE_TEXT;
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -38,7 +41,7 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.face, chosen && styles.chosen]}>
+            <View style={[styles.face, stacked && styles.oneLine, chosen && styles.chosen]}>
               <Text
                 variant="caption"
                 strong={chosen}
@@ -76,5 +79,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.md,
   },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   chosen: { backgroundColor: colors.raised },
 }));

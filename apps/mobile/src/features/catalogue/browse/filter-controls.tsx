@@ -1,7 +1,7 @@
 import { type Browsed, type Filters, isFiltered } from '@lectern/offline/catalogue';
 import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, plural, space, Text } from '@/ui';
+import { Button, plural, space, Text, useIsNarrow } from '@/ui';
 import { AreaChips } from './area-chips';
 import { AreaSheet } from './area-sheet';
 import { LevelChoice } from './level-choice';
@@ -67,6 +67,8 @@ const ListActions = memo(function ListActions(props: {
   onChange: FilterControlsProps['onChange'];
 }): ReactElement {
   const { byTitle, filtered, onChange } = props;
+  // The full label would wrap on a narrow phone, and push the courses down.
+  const narrow = useIsNarrow();
   const look = { compact: true, variant: 'quiet', style: styles.button } as const;
   return (
     <>
@@ -79,7 +81,14 @@ const ListActions = memo(function ListActions(props: {
         }
         onPress={() => onChange({ sort: byTitle ? 'match' : 'title' })}
       />
-      {filtered && <Button {...look} label="Clear filters" onPress={() => onChange(CLEARED)} />}
+      {filtered && (
+        <Button
+          {...look}
+          label={narrow ? 'Clear' : 'Clear filters'}
+          aria-label="Clear filters"
+          onPress={() => onChange(CLEARED)}
+        />
+      )}
     </>
   );
 });
