@@ -187,4 +187,9 @@ test.each(LOOKS)('the screens are accessible and nothing is clipped: $name', asy
     .getByRole('button', { name: 'Sign out', disabled: false })
     .waitFor();
   await check('sign-out', 'Sign out?');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await check('deletion', 'Send request');
+  await phone.open('/nowhere');
+  await check('not-found', 'Page not found');
 });

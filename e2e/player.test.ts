@@ -161,6 +161,7 @@ test('acceptance check 4: a class downloaded and never opened works in airplane 
   await expectAccessible(phone, 'offline');
 
   await page.getByRole('tab', { name: /^Exercises/ }).click();
+  await expectAccessible(phone, 'exercises');
   await button(/^Quiz/).click();
   await shown(/1 of 5/);
   await page.goBack();
