@@ -196,11 +196,11 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   const first = await playsPast(5);
 
   aheadMs = 7 * HOUR;
-  const refused = page.waitForResponse((response) => response.status() === 403);
+  expect((await fetch(first.src)).status).toBe(403);
+  // The player renews on the 403 or, if a save has told it the server's time, ahead of it.
   for (let minute = 0; minute < 6; minute += 1) await page.getByRole('slider').press('PageUp');
-  await refused;
-  link.holdAtBytes = Infinity;
   await expect.poll(async () => (await video()).src, POLL).not.toBe(first.src);
+  link.holdAtBytes = Infinity;
   const renewed = await playsPast(first.currentTime + 361);
   expect(renewed.from).toBeGreaterThanOrEqual(365);
   expect(await button('Retry').count()).toBe(0);
