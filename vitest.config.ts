@@ -13,8 +13,6 @@ export default defineConfig({
           ...slow,
           name: 'mysql',
           include: serverTests,
-          // These read teachers' files, and store them as the other tests do.
-          exclude: ['**/publishing/{summary/**,video/**,captions*,course-file*,samples*}'],
           isolate: false,
           globalSetup: 'apps/server/test/support/mysql-setup.ts',
         },
