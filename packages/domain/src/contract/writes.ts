@@ -35,7 +35,6 @@ export const answerWriteSchema = z.object({
   chosenIndex: countSchema.max(4),
   answeredAt: sentTimeSchema,
 });
-export type AnswerWrite = z.infer<typeof answerWriteSchema>;
 
 /** Each field is one thing that happened to the item. A new item needs `addedAt`. */
 export const reviewWriteSchema = z.object({

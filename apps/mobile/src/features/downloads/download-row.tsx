@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
-import { IconButton, ListRow, ProgressBar, space, Text, useTextScale } from '@/ui';
+import { IconButton, ListRow, ProgressBar, space, Text, LARGE_TEXT, useTextScale } from '@/ui';
 import { attempt } from './actions';
 import { DownloadControl } from './class-controls';
 import { standingOf } from './standing';
@@ -15,7 +15,7 @@ interface RowProps {
 
 export const QueueRow = observer(function QueueRow({ classId }: RowProps): ReactElement | null {
   const engine = useEngine();
-  const largeText = useTextScale() > 1.4;
+  const largeText = useTextScale() > LARGE_TEXT;
   const download = engine.downloads.of(classId);
   if (!download) return null;
   const { title, state } = download;

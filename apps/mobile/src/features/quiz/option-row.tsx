@@ -8,6 +8,7 @@ import {
   space,
   Text,
   Touchable,
+  LARGE_TEXT,
   useTextScale,
   useTheme,
 } from '@/ui';
@@ -30,7 +31,7 @@ interface OptionRowProps {
 export function OptionRow({ index, text, chosen, correct, onPress }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const { colors, tints } = useTheme();
-  const tileSize = useTextScale() > 1.4 ? 48 : 34;
+  const tileSize = useTextScale() > LARGE_TEXT ? 48 : 34;
   const graded = correct !== null;
   const marked = correct === true || (graded && chosen);
   const tint = marked && !correct ? 'danger' : 'brand';
