@@ -119,7 +119,9 @@ export class ProgressStore {
     positionSec: number,
     played: PlayedRange[],
   ): Promise<void> {
-    const { database, device } = this.parts;
+    const { account, database, device } = this.parts;
+    // The server would refuse it, and the student has been told that no more is recorded.
+    if (!account.enrolled) return Promise.resolve();
     return database.commit((batch) =>
       this.records.write(batch, classId, {
         classId,

@@ -28,7 +28,7 @@ export interface OpenOptions extends Prepared {
 
 /** What is offered when a class has played to its end. */
 export interface Ending {
-  /** Set while the class is still incomplete. */
+  /** Set while watching it would help to complete the class. */
   skipped?: PlayedRange;
   /** Left out after the course's last class. */
   next?: { outline: ClassOutline; available: boolean };
@@ -114,16 +114,17 @@ export class OpenClass {
 
   get ending(): Ending | null {
     if (this.transport.phase !== 'ended') return null;
-    const { course, progress, device } = this.playback.core;
+    const { account, course, progress, device } = this.playback.core;
     const { id, durationSec } = this.outline;
     const complete =
       progress.isCompleted(id) || isComplete(countSeconds(this.watched), durationSec);
     const next = course.classAfter(id);
+    const canStream = account.enrolled && !device.offline;
     return {
-      skipped: complete ? undefined : firstSkipped(this.watched, durationSec),
+      skipped: complete || !account.enrolled ? undefined : firstSkipped(this.watched, durationSec),
       next: next && {
         outline: next,
-        available: !device.offline || this.playback.downloads.playsOffline(next.id),
+        available: canStream || this.playback.downloads.playsOffline(next.id),
       },
     };
   }

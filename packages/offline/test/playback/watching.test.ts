@@ -282,4 +282,24 @@ describe('offers', () => {
       expect(opened.ending?.next).toEqual({ outline: classes[place + 1], available });
     }
   });
+
+  it('plays a download without recording it once enrolment has ended, until it is restored', async () => {
+    const { watch, phone, classes, download, server, student, stored } = await openClassroom();
+    await download();
+    await server.unenrol(student.email);
+    await phone.sync();
+    const { opened, video, leave } = await watch({ atSec: 580 });
+    await video.run(20, 5);
+    expect(opened.ending).toEqual({ next: { outline: classes[1], available: false } });
+    await leave();
+    await phone.sync();
+    expect([stored(), phone.engine.queue.refusals]).toEqual([undefined, []]);
+
+    await server.addStudent({ email: student.email });
+    await phone.sync();
+    const again = await watch();
+    await again.video.run(20, 5);
+    await again.leave();
+    expect(stored()?.playedRanges).toEqual([[0, 20]]);
+  });
 });
