@@ -92,6 +92,7 @@ catalog:
   oxfmt: 0.85.0
   oxlint: 1.101.0
   oxlint-tsgolint: 7.1.2000
+  p-map: 7.1.2
   playwright-core: 1.66.1
   plist: 6.0.5
   pm2: 7.1.2
