@@ -13,6 +13,7 @@ const { warnings } = await generateSW({
   // Packages' assets are exported under a dot folder, which `**` skips.
   globPatterns: ['**/*', 'assets/**/.pnpm/**/*'],
   globIgnores: ['metadata.json'],
+  dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   swDest: `${OUTPUT}/service-worker.js`,
   inlineWorkboxRuntime: true,
