@@ -15,8 +15,6 @@ import {
 } from '@/ui';
 import { subjectIcon } from './subject-icon';
 
-const SubjectTile = memo(IconTile);
-
 interface CourseRowProps {
   course: ListedCourse;
   own: boolean;
@@ -49,7 +47,7 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps): ReactEl
             `\n${plural(disciplines, 'discipline')} · ${plural(course.classCount, 'class')}`}
         </>
       }
-      leading={roomy && <SubjectTile icon={subjectIcon(course)} />}
+      leading={roomy && <IconTile icon={subjectIcon(course)} />}
       chevron={roomy}
       onPress={() => onOpen(course.id)}
     >

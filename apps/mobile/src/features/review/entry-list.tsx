@@ -9,7 +9,16 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { SyncNotices } from '@/features/course';
 import { type Searchable, useSearch } from '@/features/search';
 import { useEngine } from '@/shell';
-import { IconButton, List, Screen, ScreenTitle, SearchField, SectionTitle, StateView } from '@/ui';
+import {
+  IconButton,
+  keyByPlace,
+  List,
+  Screen,
+  ScreenTitle,
+  SearchField,
+  SectionTitle,
+  StateView,
+} from '@/ui';
 import { DueCard } from './due-card';
 import { EntryRow } from './entry-row';
 import { FilterChips } from './filter-chips';
@@ -113,7 +122,7 @@ export const EntryList = observer(function EntryList(props: {
         topmost
         testID="review-list"
         data={rows}
-        keyExtractor={keyOf}
+        keyExtractor={keyByPlace}
         getItemType={typeOf}
         renderItem={renderRow}
         header={header}

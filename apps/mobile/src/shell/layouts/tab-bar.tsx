@@ -1,7 +1,7 @@
 import { router, usePathname } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
 import { useEngine } from '../contexts';
@@ -14,6 +14,8 @@ export const TABS = [
   { name: 'profile', href: '/profile', label: 'Profile', icon: 'person' },
 ] as const;
 
+type Tab = (typeof TABS)[number];
+
 export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactElement {
   const { state, navigateToTab, insets } = props;
   const styles = useStyles();
@@ -21,7 +23,7 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
   const current = state.routes[state.index];
   const { dueCount } = useEngine().review;
 
-  function open(tab: (typeof TABS)[number]): void {
+  function open(tab: Tab): void {
     const route = state.routes.find(({ name }) => name === tab.name);
     if (!route) return;
     if (route !== current) navigateToTab(route.key);
@@ -29,38 +31,59 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
     else if (pathname !== tab.href) router.dismissTo(tab.href);
   }
 
+  // The router draws the bar again at every navigation, and its buttons need not follow.
+  const latestOpen = useRef(open);
+  useLayoutEffect(() => void (latestOpen.current = open));
+  const onOpen = useCallback((tab: Tab) => latestOpen.current(tab), []);
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label="Sections" style={styles.tabs}>
-        {TABS.map((tab) => {
-          const selected = tab.name === current?.name;
-          const tone = selected ? 'brand' : 'muted';
-          const badge = tab.name === 'review' ? badgeOf(dueCount) : null;
-          return (
-            <Touchable
-              key={tab.name}
-              role="tab"
-              aria-selected={selected}
-              aria-label={badge === null ? tab.label : `${tab.label}, ${badge} due`}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={tab.label}
-              onPress={() => open(tab)}
-              style={styles.tab}
-            >
-              <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={23} tone={tone} />
-              <Text allowFontScaling={false} variant="small" tone={tone} style={styles.label}>
-                {tab.label}
-              </Text>
-              {badge !== null && (
-                <Text allowFontScaling={false} variant="small" center style={styles.badge}>
-                  {badge}
-                </Text>
-              )}
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            selected={tab.name === current?.name}
+            badge={tab.name === 'review' ? badgeOf(dueCount) : null}
+            onOpen={onOpen}
+          />
+        ))}
       </View>
     </View>
+  );
+});
+
+interface TabButtonProps {
+  tab: Tab;
+  selected: boolean;
+  badge: string | null;
+  onOpen: (tab: Tab) => void;
+}
+
+const TabButton = memo(function TabButton(props: TabButtonProps): ReactElement {
+  const { tab, selected, badge, onOpen } = props;
+  const styles = useStyles();
+  const tone = selected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={badge === null ? tab.label : `${tab.label}, ${badge} due`}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={tab.label}
+      onPress={() => onOpen(tab)}
+      style={styles.tab}
+    >
+      <Icon name={selected ? tab.icon : `${tab.icon}-outline`} size={23} tone={tone} />
+      <Text allowFontScaling={false} variant="small" tone={tone} style={styles.label}>
+        {tab.label}
+      </Text>
+      {badge !== null && (
+        <Text allowFontScaling={false} variant="small" center style={styles.badge}>
+          {badge}
+        </Text>
+      )}
+    </Touchable>
   );
 });
 

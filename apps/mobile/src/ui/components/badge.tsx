@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fillOf } from '../theme/cached-styles';
 import { useTheme } from '../theme/theme-context';
 import type { Tint } from '../theme/themes';
 import { radius, space } from '../theme/tokens';
@@ -8,7 +9,7 @@ import { Text } from './text';
 export function Badge({ label, tint = 'due' }: { label: string; tint?: Tint }): ReactElement {
   const { fill, ink } = useTheme().tints[tint];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <View style={[styles.badge, fillOf(fill)]}>
       <Text variant="small" color={ink}>
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { fillOf } from '../theme/cached-styles';
 import { useTheme } from '../theme/theme-context';
 import { radius, size, space } from '../theme/tokens';
 import { Icon, type IconName, type IconProps } from './icon';
@@ -39,13 +40,7 @@ export function Button(props: ButtonProps): ReactElement {
       {...rest}
       aria-busy={busy}
       disabled={busy || rest.disabled}
-      style={[
-        styles.button,
-        compact && styles.compact,
-        busy && styles.busy,
-        { backgroundColor: fill },
-        style,
-      ]}
+      style={[styles.button, compact && styles.compact, busy && styles.busy, fillOf(fill), style]}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={ink} />}
       {!busy && icon && <Icon name={icon} size={19} color={ink} />}

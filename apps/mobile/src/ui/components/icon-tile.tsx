@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { cachedStyle, fillOf } from '../theme/cached-styles';
 import { useTheme } from '../theme/theme-context';
 import type { Tint } from '../theme/themes';
 import { fonts } from '../theme/typography';
@@ -15,25 +16,33 @@ export interface IconTileProps {
 }
 
 /** The rounded square that leads a row or a tile. Screen readers skip it. */
-export function IconTile({ icon, text, tint = 'brand', size = 40 }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile(props: IconTileProps): ReactElement {
+  const { icon, text, tint = 'brand', size = 40 } = props;
   const { fill, ink } = useTheme().tints[tint];
-  const box = { width: size, height: size, borderRadius: size * 0.32, backgroundColor: fill };
-  // The tile keeps its size at large text sizes, so what it holds must too.
-  const lettering = { fontSize: size * 0.4, lineHeight: size * 0.6 };
   return (
-    <View aria-hidden style={[styles.tile, box]}>
+    <View aria-hidden style={[tileOf(size), fillOf(fill)]}>
       {icon ? (
         <Icon name={icon} size={size / 2} color={ink} />
       ) : (
-        <Text allowFontScaling={false} color={ink} style={[styles.text, lettering]}>
+        <Text allowFontScaling={false} color={ink} style={letteringOf(size)}>
           {String(text)}
         </Text>
       )}
     </View>
   );
-}
-
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center' },
-  text: { fontFamily: fonts.semibold },
 });
+
+const tileOf = cachedStyle((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: size * 0.32,
+  alignItems: 'center',
+  justifyContent: 'center',
+}));
+
+// The tile keeps its size at large text sizes, so what it holds must too.
+const letteringOf = cachedStyle((size: number) => ({
+  fontFamily: fonts.semibold,
+  fontSize: size * 0.4,
+  lineHeight: size * 0.6,
+}));

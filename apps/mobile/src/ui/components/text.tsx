@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { makeStyles } from '../theme/theme-context';
+import { inkOf } from '../theme/cached-styles';
+import { useTheme } from '../theme/theme-context';
 import { fonts, type TextVariant, typography } from '../theme/typography';
 
 export type Tone = 'text' | 'muted' | 'brand' | 'due' | 'danger' | 'onPrimary' | 'onPrimaryMuted';
@@ -19,7 +20,7 @@ const InsideText = createContext(false);
 
 export function Text(props: TextProps): ReactElement {
   const nested = use(InsideText);
-  const tones = useTones();
+  const { colors } = useTheme();
   const {
     variant = nested ? undefined : 'body',
     tone = nested ? undefined : 'text',
@@ -35,7 +36,7 @@ export function Text(props: TextProps): ReactElement {
       {...rest}
       style={[
         variant && variants[variant],
-        color ? { color } : tone && tones[tone],
+        color ? inkOf(color) : tone && inkOf(colors[tone]),
         strong && styles.strong,
         center && styles.center,
         style,
@@ -51,13 +52,3 @@ const styles = StyleSheet.create({
   strong: { fontFamily: fonts.semibold },
   center: { textAlign: 'center' },
 });
-
-const useTones = makeStyles(({ colors }) => ({
-  text: { color: colors.text },
-  muted: { color: colors.muted },
-  brand: { color: colors.brand },
-  due: { color: colors.due },
-  danger: { color: colors.danger },
-  onPrimary: { color: colors.onPrimary },
-  onPrimaryMuted: { color: colors.onPrimaryMuted },
-}));

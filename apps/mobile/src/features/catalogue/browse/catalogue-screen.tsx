@@ -1,10 +1,10 @@
 import { type Filters, isFiltered } from '@lectern/offline/catalogue';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shareLink } from '@/platform/share-link';
 import { useEngine } from '@/shell';
-import { IconButton, Screen, SearchField, showToast, space } from '@/ui';
+import { IconButton, Screen, SearchField, showToast, space, useAfterPaint } from '@/ui';
 import { queryStringOf } from '../filter-link';
 import { NotReached } from '../not-reached';
 import { useRefresh } from '../use-refresh';
@@ -24,7 +24,7 @@ export const CatalogueScreen = observer(function CatalogueScreen(): ReactElement
   const { filters, change } = state;
   useRefresh(catalogue);
 
-  const shareButton = useDeferredValue(isFiltered(filters)) && (
+  const shareButton = useAfterPaint(isFiltered(filters)) && (
     <IconButton
       icon="share-outline"
       label="Share this view"

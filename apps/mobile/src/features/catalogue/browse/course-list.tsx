@@ -2,19 +2,16 @@ import { browse, type ListedCourse, type Listing } from '@lectern/offline/catalo
 import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useEngine } from '@/shell';
-import { List, type ListHandle } from '@/ui';
+import { keyByPlace, List, type ListHandle } from '@/ui';
 import { CourseRow } from '../course-row';
 import { queryStringOf } from '../filter-link';
-import { keyByPlace } from '../key-by-place';
 import { FilterControls } from './filter-controls';
 import { ListingNotice } from './listing-notice';
 import { NoCourses } from './no-courses';
 import type { FilterState } from './use-filters';
-
-const DRAW_AHEAD = 250;
 
 export const CourseList = observer(function CourseList(
   props: FilterState & { listing: Listing },
@@ -37,8 +34,6 @@ export const CourseList = observer(function CourseList(
     if (!list.current?.getAbsoluteLastScrollOffset()) return;
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [view]);
-  // Rows beyond the screen would treble the cost of a keystroke, so they wait for a scroll.
-  const [scrolledView, setScrolledView] = useState<string | null>(null);
 
   const open = useCallback(
     (courseId: string) => {
@@ -61,9 +56,8 @@ export const CourseList = observer(function CourseList(
       ref={list}
       testID="courses"
       data={browsed.courses}
+      firstRows={5}
       keyExtractor={keyByPlace}
-      drawDistance={scrolledView === view ? DRAW_AHEAD : 0}
-      onScroll={() => setScrolledView(view)}
       // On the web any scroll would end the typing, even the one back to the top.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       header={

@@ -1,7 +1,7 @@
 import { type Browsed, type Filters, isFiltered } from '@lectern/offline/catalogue';
-import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, plural, space, Text, useIsNarrow } from '@/ui';
+import { Button, plural, space, Text, useAfterPaint, useIsNarrow } from '@/ui';
 import { AreaChips } from './area-chips';
 import { AreaSheet } from './area-sheet';
 import { LevelChoice } from './level-choice';
@@ -18,8 +18,8 @@ interface FilterControlsProps {
 export function FilterControls({ filters, browsed, onChange }: FilterControlsProps): ReactElement {
   const { courses } = browsed;
   // After a keystroke the courses are drawn first, and the controls catch up a frame later.
-  const { levels, areas, preparing } = useDeferredValue(browsed);
-  const filtered = useDeferredValue(isFiltered(filters));
+  const { levels, areas, preparing } = useAfterPaint(browsed);
+  const filtered = useAfterPaint(isFiltered(filters));
   const [choosing, setChoosing] = useState(false);
   const chosen = filters.areas;
 

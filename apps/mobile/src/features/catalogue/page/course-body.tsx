@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useEngine } from '@/shell';
-import { Button, List, plural, SectionTitle } from '@/ui';
+import { Button, keyByPlace, List, plural, SectionTitle } from '@/ui';
 import { CourseRow } from '../course-row';
 import { queryStringOf } from '../filter-link';
-import { keyByPlace } from '../key-by-place';
 import { Access } from './access';
 import { CourseIntro } from './course-intro';
 import { type RelatedLine, relatedLines } from './related';
@@ -19,8 +18,6 @@ interface CourseBodyProps {
   /** Says why the syllabus is short of its classes. */
   notice: ReactNode;
 }
-
-const DRAW_AHEAD = 100;
 
 const openCourse = (courseId: string): void => router.push(`/catalogue/${courseId}`);
 
@@ -58,7 +55,6 @@ export const CourseBody = observer(function CourseBody(props: CourseBodyProps): 
     <List
       data={[...syllabus, ...related]}
       keyExtractor={keyByPlace}
-      drawDistance={DRAW_AHEAD}
       header={
         <>
           <CourseIntro course={course} own={course.id === ownId} />
