@@ -1,16 +1,9 @@
-import { type Engine, failures } from '@lectern/offline';
+import type { Engine } from '@lectern/offline';
 import { DOWNLOAD_DAYS } from '@lectern/offline/downloads';
 import { router } from 'expo-router';
+import { attempt } from '@/features/saving';
 import { showToast } from '@/ui';
 import { describeShortage, NETWORK_WAITS } from './words';
-
-/** Runs a change that the student asked for, and tells them if it could not be stored. */
-export function attempt(engine: Engine, change: Promise<unknown>): void {
-  change.catch((error: unknown) => {
-    engine.report(error);
-    showToast(failures.notStored.message, { error: true });
-  });
-}
 
 /** Queues classes or their updates, and says so at once if they do not fit or must wait. */
 export function request(engine: Engine, classIds: string[]): void {

@@ -1,9 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { Button, formatBytes, IconButton } from '@/ui';
-import { attempt, request } from './actions';
+import { request } from './actions';
 import { DownloadSheet } from './download-sheet';
 import { standingOf } from './standing';
 

@@ -1,9 +1,9 @@
 import { CLASSES_AHEAD, type DownloadOption } from '@lectern/offline/downloads';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { Card, Divider, IconTile, ListRow, plural, Sheet, SwitchRow, Text } from '@/ui';
-import { attempt } from './actions';
 import { describeBackground } from './words';
 
 /** A row that sums up the three switches, and opens them in a sheet. */

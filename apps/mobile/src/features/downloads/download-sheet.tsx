@@ -3,6 +3,7 @@ import { type Download, DOWNLOAD_DAYS } from '@lectern/offline/downloads';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import {
   formatBytes,
@@ -13,7 +14,7 @@ import {
   space,
   Text,
 } from '@/ui';
-import { attempt, renew, request } from './actions';
+import { renew, request } from './actions';
 import { standingOf } from './standing';
 import { describeExpiry, describeSize, explain, NETWORK_WAITS, percentDone } from './words';
 

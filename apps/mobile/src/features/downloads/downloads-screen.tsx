@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import {
   Button,
@@ -13,7 +14,6 @@ import {
   SectionTitle,
   StateView,
 } from '@/ui';
-import { attempt } from './actions';
 import { CopyRow, QueueRow } from './download-row';
 import { DownloadSettings } from './download-settings';
 import { DownloadSheet } from './download-sheet';

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { Banner, plural } from '@/ui';
-import { attempt, renew, request } from './actions';
+import { renew, request } from './actions';
 import { describeShortage, explain, NETWORK_WAITS } from './words';
 
 /** Why the queue stands still, and the way to go ahead. */

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { Button, SectionTitle, Text } from '@/ui';
-import { attempt } from './actions';
 import { describeBackground, describeTimeLeft } from './words';
 
 export const QueueHeading = observer(function QueueHeading(): ReactElement {

@@ -1,6 +1,7 @@
 import type { EssaySubmission } from '@lectern/domain';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback } from 'react';
+import { attempt } from '@/features/saving';
 import { guardedPhoto } from '@/platform/photo-files';
 import { useEngine } from '@/shell';
 import { Badge, Banner, Button, Card, formatDay, SectionTitle, Text } from '@/ui';
@@ -10,7 +11,8 @@ export const SubmittedEssay = observer(function SubmittedEssay(props: {
   essay: EssaySubmission;
 }): ReactElement {
   const { id, exerciseId, status, submittedAt, feedback, text, photoKeys } = props.essay;
-  const { device, essays, report } = useEngine();
+  const engine = useEngine();
+  const { device, essays } = engine;
   const unsent = essays.drafts.of(exerciseId)?.text;
   const sent = submittedAt ? `Sent ${formatDay(submittedAt)}. ` : '';
   return (
@@ -47,7 +49,7 @@ export const SubmittedEssay = observer(function SubmittedEssay(props: {
           <Button
             label="Discard this draft"
             variant="danger"
-            onPress={() => void essays.discardDraft(exerciseId).catch(report)}
+            onPress={() => attempt(engine, essays.discardDraft(exerciseId))}
           />
         </>
       )}

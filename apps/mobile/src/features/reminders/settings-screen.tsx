@@ -1,11 +1,11 @@
 import type { PrefsWrite } from '@lectern/domain';
 import { isQuietTime } from '@lectern/domain/reminders';
-import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { CoursePending, SyncNotices } from '@/features/course';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
-import { Banner, Card, Divider, Screen, SectionTitle, showToast, SwitchRow, Text } from '@/ui';
+import { Banner, Card, Divider, Screen, SectionTitle, SwitchRow, Text } from '@/ui';
 import { PermissionNotice } from './permission-notice';
 import { TimeRow } from './time-row';
 
@@ -23,18 +23,12 @@ export const NotificationSettingsScreen = observer(
 );
 
 const Settings = observer(function Settings(): ReactElement {
-  const { reminders, report } = useEngine();
+  const engine = useEngine();
+  const { reminders } = engine;
   const { prefs } = reminders;
-
-  function save(change: PrefsWrite): void {
-    reminders.savePrefs(change).catch((error: unknown) => {
-      report(error);
-      showToast(failures.notStored.message, { error: true });
-    });
-  }
   const field = <Name extends keyof PrefsWrite>(name: Name) => ({
     value: prefs[name],
-    onChange: (value: PrefsWrite[Name]) => save({ [name]: value }),
+    onChange: (value: PrefsWrite[Name]) => attempt(engine, reminders.savePrefs({ [name]: value })),
   });
 
   return (
