@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
-import { Button, formatBytes, IconButton } from '@/ui';
+import { Button, formatBytes, IconButton, type IconName } from '@/ui';
 import { request } from './actions';
 import { DownloadSheet } from './download-sheet';
-import { standingOf } from './standing';
+import { type Standing, standingOf } from './standing';
 
 interface ClassProps {
   classId: string;
@@ -33,12 +33,12 @@ export const DownloadControl = observer(function DownloadControl({
   classId,
 }: ClassProps): ReactElement | null {
   const engine = useEngine();
-  const { downloads, course } = engine;
+  const { account, downloads, course } = engine;
   const { open, sheet } = useSheet(classId);
   const download = downloads.of(classId);
   if (!download) {
     const outline = course.classById(classId);
-    if (!outline) return null;
+    if (!outline || !account.enrolled) return null;
     return (
       <IconButton
         icon="arrow-down-circle-outline"
@@ -65,22 +65,30 @@ export const DownloadControl = observer(function DownloadControl({
   );
 });
 
+/** A play or pause icon there would seem to be the video's. */
+function iconUnderVideo(standing: Standing | null | undefined): IconName {
+  if (standing?.ready) return 'checkmark-circle';
+  return standing && standing.tone !== 'muted' ? standing.icon : 'download-outline';
+}
+
 /** The player's button. It downloads the class, and from then on shows its state and choices. */
 export const DownloadButton = observer(function DownloadButton({
   classId,
   style,
-}: ClassProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+}: ClassProps & { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const engine = useEngine();
   const { open, sheet } = useSheet(classId);
   const download = engine.downloads.of(classId);
+  if (!download && !engine.account.enrolled) return null;
   const standing = download && standingOf(download);
   return (
     <>
       <Button
         compact
         variant={download?.state === 'failed' ? 'danger' : 'soft'}
-        icon={standing?.ready ? 'checkmark-circle' : (standing?.icon ?? 'download-outline')}
-        label={standing?.text ?? 'Download'}
+        icon={iconUnderVideo(standing)}
+        label={standing?.brief ?? standing?.text ?? 'Download'}
+        aria-label={standing?.text}
         style={style}
         onPress={download ? open : () => request(engine, [classId])}
       />

@@ -1,10 +1,20 @@
+import type { Download } from '@lectern/offline/downloads';
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
-import { IconButton, ListRow, ProgressBar, space, Text, LARGE_TEXT, useTextScale } from '@/ui';
+import {
+  IconButton,
+  ListRow,
+  type ListRowProps,
+  ProgressBar,
+  space,
+  Text,
+  LARGE_TEXT,
+  useTextScale,
+} from '@/ui';
 import { DownloadControl } from './class-controls';
 import { standingOf } from './standing';
 import { describeExpiry, describeSize, describeTimeLeft, explain, percentDone } from './words';
@@ -13,21 +23,27 @@ interface RowProps {
   classId: string;
 }
 
+/** The caption before it already gives the percentage. */
+function statusInQueue(download: Download): ListRowProps['status'] {
+  const standing = standingOf(download);
+  if (download.state === 'paused') return { text: 'Paused', tone: 'muted' };
+  if (download.state !== 'downloading' || percentDone(download) === 100) return standing;
+  const { secondsLeft } = download;
+  return secondsLeft ? { text: describeTimeLeft(secondsLeft), tone: 'muted' } : null;
+}
+
 export const QueueRow = observer(function QueueRow({ classId }: RowProps): ReactElement | null {
   const engine = useEngine();
   const largeText = useTextScale() > LARGE_TEXT;
   const download = engine.downloads.of(classId);
   if (!download) return null;
   const { title, state } = download;
-  const secondsLeft = state === 'downloading' && download.secondsLeft;
   return (
     <ListRow
       testID={`download-${classId}`}
       title={title}
       caption={describeSize(download)}
-      status={
-        secondsLeft ? { text: describeTimeLeft(secondsLeft), tone: 'muted' } : standingOf(download)
-      }
+      status={statusInQueue(download)}
       trailing={
         <View style={!largeText && styles.sideBySide}>
           <DownloadControl classId={classId} />

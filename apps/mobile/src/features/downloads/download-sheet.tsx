@@ -16,18 +16,20 @@ import {
 } from '@/ui';
 import { renew, request } from './actions';
 import { standingOf } from './standing';
-import { describeExpiry, describeSize, explain, NETWORK_WAITS, percentDone } from './words';
+import { describeExpiry, explain, NETWORK_WAITS, percentDone } from './words';
 
 function choicesForCopy(engine: Engine, download: Download): (SheetActionProps | false)[] {
+  const { enrolled } = engine.account;
   const ids = [download.classId];
   return [
-    download.copy?.updateAvailable === true && {
-      label: 'Update',
-      caption: 'The video is fetched only if it has changed',
-      icon: 'refresh',
-      onPress: () => request(engine, ids),
-    },
-    {
+    enrolled &&
+      download.copy?.updateAvailable === true && {
+        label: 'Update',
+        caption: 'The video is fetched only if it has changed',
+        icon: 'refresh',
+        onPress: () => request(engine, ids),
+      },
+    enrolled && {
       label: 'Renew',
       caption: `Keep it for ${DOWNLOAD_DAYS} days from today`,
       icon: 'time-outline',
@@ -44,7 +46,7 @@ function choicesForCopy(engine: Engine, download: Download): (SheetActionProps |
 }
 
 function choicesForJob(engine: Engine, download: Download): (SheetActionProps | false)[] {
-  const { downloads } = engine;
+  const { account, downloads } = engine;
   const { state } = download;
   const ids = [download.classId];
   const wait = state === 'queued' ? download.wait.kind : null;
@@ -57,11 +59,12 @@ function choicesForJob(engine: Engine, download: Download): (SheetActionProps | 
       icon: 'cellular',
       onPress: () => attempt(engine, downloads.goAhead(ids)),
     },
-    (state === 'failed' || wait === 'retry') && {
-      label: 'Try again',
-      icon: 'refresh',
-      onPress: resume,
-    },
+    account.enrolled &&
+      (state === 'failed' || wait === 'retry') && {
+        label: 'Try again',
+        icon: 'refresh',
+        onPress: resume,
+      },
     state === 'paused' && { label: 'Resume', icon: 'play', onPress: resume },
     (state === 'queued' || state === 'downloading') && {
       label: 'Pause',
@@ -96,7 +99,7 @@ export const DownloadSheet = observer(function DownloadSheet(
   return (
     <Sheet visible title={download.title} onClose={props.onClose}>
       <View style={{ gap: space.sm, marginBottom: space.xs }}>
-        <Text variant="label">{`${describeSize(download)} · ${fact}`}</Text>
+        <Text variant="label">{`${formatBytes(download.sizeBytes)} · ${fact}`}</Text>
         {!done && <ProgressBar percent={percentDone(download)} />}
         <Text variant="caption" tone="muted">
           {explain(download)}

@@ -34,7 +34,11 @@ export const WaitNotice = observer(function WaitNotice(): ReactElement | null {
 /** What to see to before a trip: copies that run out or are outdated, and a lack of space. */
 export const CopyNotices = observer(function CopyNotices(): ReactElement {
   const engine = useEngine();
-  const { downloads } = engine;
+  const { account, downloads } = engine;
+  if (!account.enrolled) {
+    const message = 'Downloads play until they expire. None can be added or renewed.';
+    return <Banner tint="due" title="Your enrolment has ended" message={message} />;
+  }
   const { doneIds, shortageAhead } = downloads;
   const lapsing = doneIds.filter((id) => (downloads.of(id)?.copy?.validity ?? 'valid') !== 'valid');
   const expired = lapsing.filter((id) => !downloads.playsOffline(id));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
-import { Button, SectionTitle, Text } from '@/ui';
+import { Button, SectionTitle, space, Text } from '@/ui';
 import { describeBackground, describeTimeLeft } from './words';
 
 export const QueueHeading = observer(function QueueHeading(): ReactElement {
@@ -42,7 +42,9 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
+    // The button's words end where the rows do.
+    marginRight: -space.md,
   },
 });

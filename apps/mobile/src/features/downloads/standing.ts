@@ -6,6 +6,8 @@ import { describeExpiry, NETWORK_WAITS, percentDone } from './words';
 /** A download in a few words and an icon, the same in every list and button. */
 export interface Standing {
   text: string;
+  /** A part of `text`, where a passing state must not make a button grow. */
+  brief?: string;
   tone: Tone;
   icon: IconName;
   /** A downloaded class that needs no attention. */
@@ -25,9 +27,15 @@ function copyStanding(copy: CopyStatus): Standing {
 
 function waitStanding({ kind }: Wait): Standing {
   if (kind === 'turn') return { text: 'Queued', tone: 'muted', icon: 'hourglass-outline' };
-  if (kind === 'retry') return { text: 'Trying again soon', tone: 'muted', icon: 'sync-outline' };
+  if (kind === 'retry')
+    return {
+      text: 'Trying again soon',
+      brief: 'Trying again',
+      tone: 'muted',
+      icon: 'sync-outline',
+    };
   const icon = kind === 'no-connection' ? 'cloud-offline-outline' : 'wifi';
-  return { text: NETWORK_WAITS[kind].title, tone: 'muted', icon };
+  return { text: NETWORK_WAITS[kind].title, brief: 'Waiting', tone: 'muted', icon };
 }
 
 export function standingOf(download: Download): Standing {
@@ -38,12 +46,15 @@ export function standingOf(download: Download): Standing {
     case 'queued':
       return waitStanding(download.wait);
     case 'downloading': {
-      const text =
-        percent === 100 ? 'Checking' : `${download.copy ? 'Updating' : 'Downloading'} ${percent}%`;
-      return { text, tone: 'muted', icon: 'pause-circle-outline' };
+      const look = { tone: 'muted', icon: 'pause-circle-outline' } as const;
+      if (percent === 100) return { text: 'Checking', ...look };
+      const brief = `${percent}%`;
+      return { text: `${download.copy ? 'Updating' : 'Downloading'} ${brief}`, brief, ...look };
     }
-    case 'paused':
-      return { text: `Paused at ${percent}%`, tone: 'muted', icon: 'play-circle-outline' };
+    case 'paused': {
+      const text = percent > 0 ? `Paused at ${percent}%` : 'Paused';
+      return { text, brief: 'Paused', tone: 'muted', icon: 'play-circle-outline' };
+    }
     case 'failed': {
       const text = download.problem.kind === 'no-space' ? 'Not enough space' : 'Download failed';
       return { text, tone: 'danger', icon: 'alert-circle' };

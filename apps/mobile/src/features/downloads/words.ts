@@ -43,9 +43,10 @@ export function describeTimeLeft(seconds: number): string {
   return `${seconds < 60 ? `${Math.max(1, seconds)} s` : formatMinutes(seconds)} left`;
 }
 
-/** `2.1 MB of 5.3 MB`, or the size alone when nothing or everything has come. */
-export function describeSize({ bytesDone, sizeBytes }: Download): string {
-  const part = bytesDone > 0 && bytesDone < sizeBytes ? `${formatBytes(bytesDone)} of ` : '';
+/** `40% of 5.3 MB`, or the size alone when nothing or everything has come. */
+export function describeSize(download: Download): string {
+  const { bytesDone, sizeBytes } = download;
+  const part = bytesDone > 0 && bytesDone < sizeBytes ? `${percentDone(download)}% of ` : '';
   return part + formatBytes(sizeBytes);
 }
 

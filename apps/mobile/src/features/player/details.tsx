@@ -10,7 +10,6 @@ import { SummaryView } from '@/features/summary';
 import { useEngine } from '@/shell';
 import { Segmented, size, space, Text } from '@/ui';
 import { Exercises } from './exercises';
-import { Notices } from './notices';
 
 type Tab = 'summary' | 'exercises';
 
@@ -36,7 +35,7 @@ const Material = observer(function Material({ opened, tab }: { opened: OpenClass
 });
 
 const Page = observer(function Page({ opened }: { opened: OpenClass }) {
-  const { course, progress } = useEngine();
+  const { account, course, progress } = useEngine();
   const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<Tab>('summary');
   const { id, title, order, disciplineId, questionCount, essayCount } = opened.outline;
@@ -51,7 +50,6 @@ const Page = observer(function Page({ opened }: { opened: OpenClass }) {
     <ScrollView
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
     >
-      <Notices opened={opened} />
       <View>
         {discipline && (
           <Text variant="caption" tone="muted">
@@ -68,12 +66,14 @@ const Page = observer(function Page({ opened }: { opened: OpenClass }) {
         </Text>
       </View>
       <View style={styles.actions}>
-        <DownloadButton classId={id} style={styles.action} />
-        <AddToReviewButton
-          classId={id}
-          getPositionSec={() => opened.transport.second}
-          style={styles.action}
-        />
+        <DownloadButton classId={id} style={[styles.action, styles.download]} />
+        {account.enrolled && (
+          <AddToReviewButton
+            classId={id}
+            getPositionSec={() => opened.transport.second}
+            style={styles.action}
+          />
+        )}
       </View>
       <Segmented<Tab>
         role="tab"
@@ -105,5 +105,7 @@ const styles = StyleSheet.create({
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1, maxWidth: '100%' },
+  // As wide as "Downloaded", so that the row wraps the same way in every state.
+  download: { minWidth: 142 },
   reading: { flexGrow: 1, minHeight: READING_HEIGHT },
 });

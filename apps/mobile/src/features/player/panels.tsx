@@ -4,12 +4,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
-import { Button, type ButtonProps, formatClock, size, space, Text } from '@/ui';
-import { explain } from './words';
+import { Button, type ButtonProps, LARGE_TEXT, size, space, Text, useTextScale } from '@/ui';
+import { describeEnding, explain } from './words';
 
 interface PanelProps {
   title: string;
-  message?: string;
+  message: string;
   role: 'alert' | 'status';
   children: ReactNode;
 }
@@ -22,11 +22,9 @@ function Panel({ title, message, role, children }: PanelProps): ReactElement {
         <Text variant="heading" center>
           {title}
         </Text>
-        {Boolean(message) && (
-          <Text variant="caption" center>
-            {message}
-          </Text>
-        )}
+        <Text variant="caption" center>
+          {message}
+        </Text>
       </View>
       <View style={styles.buttons}>{children}</View>
     </View>
@@ -34,7 +32,12 @@ function Panel({ title, message, role, children }: PanelProps): ReactElement {
 }
 
 function Offer(props: ButtonProps): ReactElement {
-  return <Button compact style={styles.button} {...props} />;
+  const stacked = useTextScale() > LARGE_TEXT;
+  return <Button compact style={[styles.button, stacked && styles.grow]} {...props} />;
+}
+
+function showAllClasses({ outline }: OpenClass): void {
+  router.dismissTo(`/discipline/${outline.disciplineId}`);
 }
 
 export const TroublePanel = observer(function TroublePanel(props: {
@@ -42,8 +45,20 @@ export const TroublePanel = observer(function TroublePanel(props: {
   trouble: Trouble;
 }) {
   const { opened, trouble } = props;
-  const hasCopy = useEngine().downloads.playsOffline(opened.outline.id);
+  const { account, downloads } = useEngine();
+  const hasCopy = downloads.playsOffline(opened.outline.id);
   const offersCopy = hasCopy && trouble.kind !== 'download-broken';
+  if (!account.enrolled && !offersCopy) {
+    return (
+      <Panel
+        role="alert"
+        title="Your enrolment has ended"
+        message="Only downloaded classes still play."
+      >
+        <Offer label="All classes" onPress={() => showAllClasses(opened)} />
+      </Panel>
+    );
+  }
   return (
     <Panel
       role="alert"
@@ -53,37 +68,31 @@ export const TroublePanel = observer(function TroublePanel(props: {
       {offersCopy && (
         <Offer label="Play downloaded copy" onPress={() => opened.transport.retry('download')} />
       )}
-      <Offer
-        label="Retry"
-        icon="refresh"
-        variant={offersCopy ? 'soft' : 'primary'}
-        onPress={() => opened.transport.retry('stream')}
-      />
+      {account.enrolled && (
+        <Offer
+          label="Retry"
+          icon="refresh"
+          variant={offersCopy ? 'soft' : 'primary'}
+          onPress={() => opened.transport.retry('stream')}
+        />
+      )}
     </Panel>
   );
 });
 
-function describeEnding({ skipped, next }: Ending): string {
-  const gap = skipped && `You skipped ${formatClock(skipped[0])} to ${formatClock(skipped[1])}.`;
-  if (!next) return gap ?? 'That was the last class of the course.';
-  if (next.available) return gap ?? `Next: ${next.outline.title}`;
-  const unavailable = `The next class, ${next.outline.title}, isn't downloaded. Go online to watch it.`;
-  return gap ? `${gap} ${unavailable}` : unavailable;
-}
-
-export function EndingPanel(props: { opened: OpenClass; ending: Ending }): ReactElement {
+export const EndingPanel = observer(function EndingPanel(props: {
+  opened: OpenClass;
+  ending: Ending;
+}) {
   const { opened, ending } = props;
+  const { enrolled } = useEngine().account;
   const { skipped, next } = ending;
   const playFrom = (positionSec: number) => () => {
     opened.transport.seekTo(positionSec);
     opened.transport.play();
   };
   return (
-    <Panel
-      role="status"
-      title={skipped ? 'Not complete yet' : 'Class complete'}
-      message={describeEnding(ending)}
-    >
+    <Panel role="status" {...describeEnding(ending, enrolled)}>
       {skipped ? (
         <Offer label="Watch skipped part" onPress={playFrom(skipped[0])} />
       ) : (
@@ -99,17 +108,18 @@ export function EndingPanel(props: { opened: OpenClass; ending: Ending }): React
         <Offer
           label="All classes"
           variant={skipped ? 'soft' : 'primary'}
-          onPress={() => router.dismissTo(`/discipline/${opened.outline.disciplineId}`)}
+          onPress={() => showAllClasses(opened)}
         />
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
   // Clear of the back button.
   words: { gap: space.xs, paddingHorizontal: size.target - space.md },
   button: { maxWidth: '100%' },
+  grow: { flexGrow: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
 });

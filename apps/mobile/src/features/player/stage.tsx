@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, size, space, ThemeScope, LARGE_TEXT, useTextScale, useTheme } from '@/ui';
 import { Caption } from './caption';
 import { Controls } from './controls';
+import { Notices } from './notices';
 import { EndingPanel, TroublePanel } from './panels';
 import type { Showing } from './showing';
 import { SpeedSheet } from './speed-sheet';
@@ -51,7 +52,9 @@ export const Stage = observer(function Stage(props: StageProps) {
   };
 
   return (
-    <View style={[{ backgroundColor: colors.stage }, safeArea, filling && styles.fill]}>
+    <View
+      style={[{ backgroundColor: colors.stage }, safeArea, filling ? styles.fill : styles.shrink]}
+    >
       <ThemeScope scheme="dark">
         <View style={frame} onFocus={wake}>
           {video.picture}
@@ -92,6 +95,7 @@ export const Stage = observer(function Stage(props: StageProps) {
           )}
         </View>
         {captionsBelow && !panel && <Caption opened={opened} place="below" />}
+        <Notices opened={opened} />
       </ThemeScope>
       {choosingSpeed && <SpeedSheet onClose={() => setChoosingSpeed(false)} />}
     </View>
@@ -100,6 +104,7 @@ export const Stage = observer(function Stage(props: StageProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
   back: { position: 'absolute', zIndex: 1, top: space.xs, left: space.xs, height: size.target },
   controls: {

@@ -1,7 +1,7 @@
-import { failures } from '@lectern/offline';
-import type { Trouble } from '@lectern/offline/playback';
+import type { Ending, Trouble } from '@lectern/offline/playback';
+import { formatClock } from '@/ui';
 
-export const SAVE_FAILED = `Your progress isn't saved yet. ${failures.notStored.message}`;
+export const SAVE_FAILED = "Your progress isn't saved yet. Free some space on this phone.";
 
 /** Why a class will not play, and what to do about it. */
 export function explain(trouble: Trouble): string {
@@ -17,6 +17,22 @@ export function explain(trouble: Trouble): string {
     default:
       return trouble.message;
   }
+}
+
+export function describeEnding(
+  { skipped, next }: Ending,
+  enrolled: boolean,
+): { title: string; message: string } {
+  const unavailable =
+    next?.available === false &&
+    `The next class, ${next.outline.title}, isn't downloaded.${enrolled ? ' Go online to watch it.' : ''}`;
+  if (skipped) {
+    const gap = `You skipped ${formatClock(skipped[0])} to ${formatClock(skipped[1])}.`;
+    return { title: 'Not complete yet', message: unavailable ? `${gap} ${unavailable}` : gap };
+  }
+  const ahead = next ? `Next: ${next.outline.title}` : 'That was the last class of the course.';
+  // Without an enrolment nothing is recorded, so nothing is completed.
+  return { title: enrolled ? 'Class complete' : 'End of the class', message: unavailable || ahead };
 }
 
 export function formatSpeed(speed: number): string {
