@@ -6,10 +6,18 @@ import {
 } from '@lectern/domain';
 import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEngine } from '@/shell';
-import { Banner, Button, ConfirmSheet, formatCount, showToast, TextField } from '@/ui';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  formatCount,
+  showToast,
+  TextField,
+  type TextFieldHandle,
+} from '@/ui';
 import { DraftPhotos } from './draft-photos';
 
 const LENGTHS = `${limits.essayMinCharacters} to ${formatCount(limits.essayMaxCharacters)}`;
@@ -18,12 +26,13 @@ export const EssayEditor = observer(function EssayEditor(props: {
   exercise: DiscursiveExercise;
 }): ReactElement {
   const { exercise } = props;
-  const { device, essays } = useEngine();
+  const { account, device, essays } = useEngine();
   const { drafts } = essays;
   const text = essays.textOf(exercise.id);
   const [tried, setTried] = useState(false);
   const [step, setStep] = useState<'writing' | 'asking' | 'sending'>('writing');
   const [failure, setFailure] = useState<string | null>(null);
+  const field = useRef<TextFieldHandle>(null);
 
   useEffect(() => () => void drafts.save(), [drafts]);
 
@@ -34,7 +43,9 @@ export const EssayEditor = observer(function EssayEditor(props: {
   function ask(): void {
     setTried(true);
     setFailure(null);
-    if (!essayLengthProblem(text)) setStep('asking');
+    // Photos can push the field and its error off the screen, and focus brings them back.
+    if (essayLengthProblem(text)) field.current?.focus();
+    else setStep('asking');
   }
 
   async function submit(): Promise<void> {
@@ -48,11 +59,20 @@ export const EssayEditor = observer(function EssayEditor(props: {
 
   async function saveDraft(): Promise<void> {
     if (await drafts.save()) showToast('Draft saved on this phone');
+    else showToast(failures.notStored.message, { error: true });
   }
 
   return (
     <>
+      {!account.enrolled && (
+        <Banner
+          tint="due"
+          title="Your enrolment has ended"
+          message="You can't submit essays. Your draft stays on this phone."
+        />
+      )}
       <TextField
+        ref={field}
         multiline
         label="Your answer"
         value={text}
@@ -64,14 +84,14 @@ export const EssayEditor = observer(function EssayEditor(props: {
       />
       {drafts.saveFailed && <Banner tint="danger" message={failures.notStored.message} />}
       <DraftPhotos exercise={exercise} />
-      {device.offline && (
+      {account.enrolled && device.offline && (
         <Banner
           icon="cloud-offline-outline"
           title="You're offline"
-          message="Your draft is saved on this phone. Connect to submit it."
+          message="Your draft stays on this phone. Connect to submit it."
         />
       )}
-      <Button label="Submit" onPress={ask} />
+      {account.enrolled && <Button label="Submit" onPress={ask} />}
       <Button label="Save draft" variant="soft" onPress={() => void saveDraft()} />
       <ConfirmSheet
         visible={step !== 'writing'}

@@ -30,8 +30,9 @@ export const EssayScreen = observer(function EssayScreen(props: {
   );
 
   if (submission) {
+    // A new screen starts at the top, where the status is.
     return (
-      <Screen {...frame}>
+      <Screen key="submitted" {...frame}>
         {prompt}
         <SubmittedEssay essay={submission} />
       </Screen>
