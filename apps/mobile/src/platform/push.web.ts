@@ -49,7 +49,12 @@ export const pageTray: typeof Native.pageTray = {
     return newest.get();
   },
   tap: (message, action) => void receiver?.respond(message, action),
-  dismiss: ({ text }) => hold(without(text.id)),
+  // Days away leave one reminder each, all alike. They go together.
+  dismiss({ at, text }) {
+    const alike = (other: PushMessage): boolean =>
+      other.at <= at && other.text.title === text.title && other.text.body === text.body;
+    hold(messages().filter((other) => !alike(other)));
+  },
 };
 
 /** Shows notifications inside the page, which needs no permission. */
