@@ -10,12 +10,14 @@ import {
   formatLevel,
   type IconName,
   IconTile,
+  LARGE_TEXT,
   ListRow,
   Screen,
   SectionTitle,
   Segmented,
   space,
   Text,
+  useTextScale,
   useThemeChoice,
 } from '@/ui';
 import { DeletionRow } from './deletion-row';
@@ -67,10 +69,11 @@ export function ProfileScreen(): ReactElement {
 const StudentCard = observer(function StudentCard(): ReactElement {
   const { account, course } = useEngine();
   const { name, email, level } = account.student;
+  const roomForInitials = useTextScale() <= LARGE_TEXT;
   return (
     <Card>
       <View style={styles.person}>
-        <IconTile text={initialsOf(name)} size={56} />
+        {roomForInitials && <IconTile text={initialsOf(name)} size={56} />}
         <View style={styles.words}>
           <Text variant="title">{name}</Text>
           <Text variant="caption" tone="muted">

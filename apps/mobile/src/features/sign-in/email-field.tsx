@@ -5,7 +5,6 @@ export function EmailField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   return (
     <TextField
       label="E-mail"
-      placeholder="name@college.edu"
       inputMode="email"
       autoComplete="email"
       textContentType="username"

@@ -33,7 +33,7 @@ export function ForgotPasswordScreen(): ReactElement {
       back="/sign-in"
       icon="key"
       title="Forgot password"
-      caption="We'll e-mail you a link to set a new one."
+      caption="Get a link to set a new one."
       unreachable={request.kind === 'offline'}
     >
       {request.kind === 'sent' ? (
