@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { limits } from '@lectern/domain';
 import { expect, test } from 'vitest';
-import { accessibilityViolations } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { eventually, expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 const TEXT = 'A heap keeps its <b>smallest</b> key at the root.\nSo finding it takes one step.';
 const LOCATION = 'GPS 51.5007N 0.1246W';
@@ -25,28 +24,14 @@ async function openEssay() {
     content,
     stored: async () => (await api('GET', '/sync')).body.essays,
     answer: () => phone.page.getByRole('textbox', { name: 'Your answer' }),
-    tap: (name) => phone.page.getByRole('button', { name, exact: true }).click(),
+    tap: (name) => phone.button(name).click(),
   };
 }
 
 /** Three megapixels of noise, which no encoder makes small, with a location in its metadata. */
 function cameraShot() {
   const noise = 'color=s=2000x1500:c=teal,noise=alls=100:allf=u';
-  const args = [
-    '-v',
-    'error',
-    '-f',
-    'lavfi',
-    '-i',
-    noise,
-    '-frames:v',
-    '1',
-    '-q:v',
-    '2',
-    '-f',
-    'mjpeg',
-    '-',
-  ];
+  const args = `-v error -f lavfi -i ${noise} -frames:v 1 -q:v 2 -f mjpeg -`.split(' ');
   const jpeg = execFileSync('ffmpeg', args, { maxBuffer: 1e8 });
   const exif = Buffer.from(`Exif\0\0${LOCATION}`);
   const marker = Buffer.from([0xff, 0xe1, 0, exif.length + 2]);
@@ -58,8 +43,9 @@ test('acceptance check 7: an essay of 10 characters is blocked with a minimum-le
   await answer().fill('Ten chars.');
   await tap('Submit');
   await phone.page.getByText('Write at least 20 characters. You have 10.').waitFor();
+  await eventually(() => answer().evaluate((field) => field === document.activeElement)).toBe(true);
   expect(await stored()).toEqual([]);
-  expect(await accessibilityViolations(phone.page)).toEqual([]);
+  await expectAccessible(phone, 'essay-short');
 });
 
 test('acceptance check 8: a submitted essay reopens read-only with status "submitted"', async () => {
@@ -74,11 +60,14 @@ test('acceptance check 8: a submitted essay reopens read-only with status "submi
     { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
   ]);
   await phone.page.getByText(/A photo couldn't be read/).waitFor();
-  await phone.screenshot('essay-draft');
-  expect(await accessibilityViolations(phone.page)).toEqual([]);
+  await expectAccessible(phone, 'essay-draft');
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   await tap('Submit');
+  await phone.shown('Submit this essay?');
+  await expectAccessible(phone, 'essay-submit');
   await tap('Submit essay');
-  await phone.page.getByText('Submitted', { exact: true }).waitFor();
+  const status = await phone.page.getByText('Submitted', { exact: true }).boundingBox();
+  expect(status.y).toBeGreaterThan(100);
 
   const page = await phone.relaunch(path);
   await page.getByText('Submitted', { exact: true }).waitFor();
@@ -95,8 +84,7 @@ test('acceptance check 8: a submitted essay reopens read-only with status "submi
   await phone.open(path);
   await page.getByText('Clear, and <right>.').waitFor();
   await phone.setTheme('dark');
-  await phone.screenshot('essay-reviewed');
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'essay-reviewed');
 });
 
 test('offline, a draft saves itself, survives a kill, and waits for a connection', async () => {
@@ -154,12 +142,11 @@ test('Progress counts classes, latest attempts and essays, and opens them', asyn
   ]) {
     expect(shown).toContain(words);
   }
-  await phone.screenshot('progress');
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'progress');
 
   await page.getByRole('button', { name: /Discipline 1/ }).click();
   await page.getByText('Class 1.3').waitFor();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tap('Back');
   await page.getByRole('button', { name: /Class 1\.1.*Submitted/ }).click();
   await page.getByText('A heap keeps').waitFor();
 });

@@ -1,7 +1,6 @@
 import { startTestServer } from '@lectern/server/testing';
-import { expect, onTestFinished, test } from 'vitest';
-import { accessibilityViolations } from './support';
-import { testPhone } from './support/fixtures';
+import { onTestFinished, test } from 'vitest';
+import { expectAccessible, testPhone } from './support/fixtures';
 
 test('a student with no password sets one through the mailed link', async () => {
   const server = await startTestServer();
@@ -21,8 +20,7 @@ test('a student with no password sets one through the mailed link', async () => 
   }
 
   await save('short', 'Use at least 8 characters.');
-  expect(await accessibilityViolations(page)).toEqual([]);
-  await phone.screenshot('reset-page');
+  await expectAccessible(phone, 'reset-page');
 
   await server.stop();
   await save('my first password', 'could not be reached');

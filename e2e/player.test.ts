@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { HOUR, type CourseOutline, type PlayedRange } from '@lectern/domain';
 import type { TestServer } from '@lectern/server/testing';
 import { expect, onTestFinished, test } from 'vitest';
-import { accessibilityViolations, clippedText, videoOf, type Phone } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { videoOf, type Phone } from './support';
+import { BREAK_DATABASE, MEND_DATABASE } from './support/faults';
+import { eventually, expectAccessible, testCollege, testPhone } from './support/fixtures';
 import { startVideoLink } from './support/video-link';
 
 const DEMO = join(import.meta.dirname, '../demo/courses/computer-science');
 const { SAMPLES_DIR } = process.env;
-const POLL = { timeout: 30_000 };
 
 /** Publishes a course folder, and enrols a student who can also be acted for through the API. */
 async function enrolIn(server: TestServer, folder: string, key: string) {
@@ -48,7 +48,7 @@ async function playerOn(phone: Phone) {
       return play.call(this);
     };
   });
-  const button = (name: string | RegExp) => phone.page.getByRole('button', { name, exact: true });
+  const { button, shown } = phone;
   const video = () =>
     phone.page.locator('video').evaluate((element: HTMLVideoElement) => {
       const { currentTime, paused, playbackRate, src, dataset } = element;
@@ -59,17 +59,16 @@ async function playerOn(phone: Phone) {
     video,
     /** By keyboard, which also reaches the controls that have faded. */
     press: (name: string | RegExp) => button(name).press('Enter'),
-    shown: (text: string | RegExp) =>
-      phone.page.getByText(text).filter({ visible: true }).first().waitFor(),
+    shown,
     async playsPast(second: number) {
       const reached = async () => {
         const { from, currentTime } = await video();
         return currentTime > Math.max(from, second);
       };
-      await expect.poll(reached, POLL).toBe(true);
+      await eventually(reached).toBe(true);
       return video();
     },
-    /** Really plays to a second, as fast as the browser can, and pauses there. */
+    /** Really plays to a second, as fast as the browser can, and gives the one it paused at. */
     hurryTo: (second: number) =>
       phone.page.locator('video').evaluate(async (element: HTMLVideoElement, target) => {
         while (element.currentTime < target) {
@@ -77,14 +76,9 @@ async function playerOn(phone: Phone) {
           await new Promise((resolve) => setTimeout(resolve, 20));
         }
         element.pause();
+        return Math.floor(element.currentTime);
       }, second),
   };
-}
-
-async function expectAccessible(phone: Phone, name: string): Promise<void> {
-  await expect.poll(() => accessibilityViolations(phone.page), POLL).toEqual([]);
-  expect(await clippedText(phone.page)).toEqual([]);
-  await phone.screenshot(`player-${name}`);
 }
 
 test('acceptance check 2: watching a 10-minute class to 9:05 ticks it and raises the discipline', async () => {
@@ -109,32 +103,32 @@ test('acceptance check 3: a class left at 4:12 continues there, on a new phone a
   const server = await testCollege();
   const { student, trees, watchElsewhere, onServer } = await enrolInDemo(server);
   await watchElsewhere(trees.id, [0, 245]);
+  const continueAt = (second: number) =>
+    new RegExp(`^Continue.*Binary search trees.*4:${second - 240} of 10:00`);
   const phone = await testPhone(server);
   const { button, press, shown, playsPast, hurryTo } = await playerOn(phone);
   await phone.signIn(student);
   await button(/^Continue/).click();
   await playsPast(245);
-  await hurryTo(252);
+  const leftAt = await hurryTo(252);
   await press('Back');
-  const leftAt = /Continue.*Binary search trees.*4:1[23] of 10:00/;
-  await button(leftAt).click();
-  expect([252, 253]).toContain(Math.floor((await playsPast(0)).from));
-  await press('Pause');
+  await button(continueAt(leftAt)).click();
+  expect(Math.floor((await playsPast(0)).from)).toBe(leftAt);
+  const pausedAt = await hurryTo(leftAt + 1);
   await button('Download').click();
   await shown('Downloaded');
 
-  await expect.poll(async () => (await onServer())[0].maxWatchedSec, POLL).toBeGreaterThan(251);
+  await eventually(async () => (await onServer())[0].positionSec).toBe(pausedAt);
   const other = await testPhone(server);
   await other.signIn(student);
-  await other.page.getByRole('button', { name: /^Continue.*4:1\d of 10:00/ }).waitFor();
+  await other.button(continueAt(pausedAt)).waitFor();
 
   await phone.setOffline(true);
   await phone.relaunch();
   await button(/^Continue/).click();
   const { from, src } = await playsPast(0);
   expect(src).toMatch(/^blob:/);
-  expect(from).toBeGreaterThanOrEqual(252);
-  expect(from).toBeLessThan(262);
+  expect(Math.floor(from)).toBe(pausedAt);
 });
 
 test('acceptance check 4: a class downloaded and never opened works in airplane mode', async () => {
@@ -156,12 +150,12 @@ test('acceptance check 4: a class downloaded and never opened works in airplane 
   const summary = page.frameLocator('iframe[title="Class summary"]');
   await summary.getByText('The ordering rule').waitFor();
   const image = summary.locator('img').first();
-  await expect.poll(async () => (await image.boundingBox())?.height, POLL).toBeGreaterThan(50);
+  await eventually(async () => (await image.boundingBox())?.height).toBeGreaterThan(50);
   await press('Pause');
-  await expectAccessible(phone, 'offline');
+  await expectAccessible(phone, 'player-offline');
 
   await page.getByRole('tab', { name: /^Exercises/ }).click();
-  await expectAccessible(phone, 'exercises');
+  await expectAccessible(phone, 'player-exercises');
   await button(/^Quiz/).click();
   await shown(/1 of 5/);
   await page.goBack();
@@ -169,7 +163,7 @@ test('acceptance check 4: a class downloaded and never opened works in airplane 
   await press('Play');
   await page.getByRole('slider').press('End');
   await shown(/The next class, .*, isn't downloaded/);
-  await expectAccessible(phone, 'ended');
+  await expectAccessible(phone, 'player-ended');
   await button('All classes').click();
   await button(new RegExp(`^3, ${trees.title}`)).waitFor();
   expect(page.url()).toContain(`/discipline/${discipline.id}`);
@@ -189,7 +183,7 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   await page.route(MEDIA, (route) => route.fulfill({ status: 500 }));
   await phone.open(`/class/${trees.id}?at=5`);
   await shown("Couldn't load the class");
-  await expectAccessible(phone, 'error');
+  await expectAccessible(phone, 'player-error');
   await page.unroute(MEDIA);
   link.holdAtBytes = 1_000_000;
   await press('Retry');
@@ -199,7 +193,7 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   expect((await fetch(first.src)).status).toBe(403);
   // The player renews on the 403 or, if a save has told it the server's time, ahead of it.
   for (let minute = 0; minute < 6; minute += 1) await page.getByRole('slider').press('PageUp');
-  await expect.poll(async () => (await video()).src, POLL).not.toBe(first.src);
+  await eventually(async () => (await video()).src).not.toBe(first.src);
   link.holdAtBytes = Infinity;
   const renewed = await playsPast(first.currentTime + 361);
   expect(renewed.from).toBeGreaterThanOrEqual(365);
@@ -212,7 +206,7 @@ test('a stream survives an expired link, and an error offers Retry and the downl
   aheadMs += HOUR;
   await page.locator('video').dispatchEvent('error');
   await button('Play downloaded copy').click();
-  await expect.poll(async () => (await video()).src, POLL).toMatch(/^blob:/);
+  await eventually(async () => (await video()).src).toMatch(/^blob:/);
   expect((await playsPast(renewed.currentTime)).from).toBeGreaterThan(renewed.currentTime - 1);
 });
 
@@ -236,7 +230,7 @@ test('the controls work by touch and keyboard on a small phone with large text',
   });
   await phone.open(`/class/${first!.id}`);
   await button('Play').waitFor();
-  await expectAccessible(phone, 'large-text');
+  await expectAccessible(phone, 'player-large-text');
 
   const box = (await bar.boundingBox())!;
   await page.mouse.move(box.x + 5, box.y + 20);
@@ -249,7 +243,7 @@ test('the controls work by touch and keyboard on a small phone with large text',
   await button('Forward 10 seconds').tap();
   await bar.press('ArrowRight');
   await button('Back 10 seconds').tap();
-  expect(await second()).toBe(middle + 10);
+  await eventually(second).toBe(middle + 10);
 
   const api = await server.signIn(student);
   const updatedAt = new Date().toISOString();
@@ -262,17 +256,20 @@ test('the controls work by touch and keyboard on a small phone with large text',
   await shown('You stopped at 1:30 on another device.');
   expect(await second()).toBe(middle + 10);
   await button('Go to 1:30').tap();
-  expect([await second(), await page.getByTestId('watched-part').count()]).toEqual([90, 1]);
+  await eventually(second).toBe(90);
+  expect(await page.getByTestId('watched-part').count()).toBe(1);
 
   await button('Speed, 1×').tap();
+  await shown('1× (normal)');
+  await expectAccessible(phone, 'player-speed');
   await page.getByRole('radio', { name: '2×' }).tap();
   await button('Play').tap();
   expect((await playsPast(91)).playbackRate).toBe(2);
   const opacity = () =>
     bar.evaluate((element) => element.checkVisibility({ opacityProperty: true }));
-  await expect.poll(opacity, POLL).toBe(false);
+  await eventually(opacity).toBe(false);
   await bar.focus();
-  await expect.poll(opacity, POLL).toBe(true);
+  await eventually(opacity).toBe(true);
 
   await press('Fullscreen');
   await page.getByRole('tab', { name: 'Summary' }).waitFor({ state: 'hidden' });
@@ -283,10 +280,83 @@ test('the controls work by touch and keyboard on a small phone with large text',
 
   await bar.press('End');
   await shown('Not complete yet');
-  await expectAccessible(phone, 'large-text-ended');
+  await expectAccessible(phone, 'player-large-text-ended');
   await button('Next class').tap();
   await page.getByRole('heading', { name: 'Class 1.2' }).waitFor();
   expect((await playsPast(0)).playbackRate).toBe(2);
+});
+
+test("fullscreen shows a failed save and another device's position", async () => {
+  const server = await testCollege();
+  const { student, trees, watchElsewhere, onServer } = await enrolInDemo(server);
+  const phone = await testPhone(server);
+  const { button, press, shown, playsPast, video } = await playerOn(phone);
+  await phone.signIn(student);
+  const page = await phone.open(`/class/${trees.id}`);
+  await playsPast(1);
+  await press('Pause');
+  await press('Fullscreen');
+  await page.getByRole('tab', { name: 'Summary' }).waitFor({ state: 'hidden' });
+
+  await page.evaluate(BREAK_DATABASE);
+  await page.getByRole('slider').press('PageUp');
+  await shown("Your progress isn't saved yet");
+  await expectAccessible(phone, 'player-fullscreen-unsaved');
+  await page.evaluate(MEND_DATABASE);
+  const pausedAt = Math.floor((await video()).currentTime);
+  await eventually(async () => (await onServer())[0]?.positionSec).toBe(pausedAt);
+  await page.getByText("Your progress isn't saved yet").waitFor({ state: 'detached' });
+
+  await watchElsewhere(trees.id, [0, 500]);
+  await phone.setConnection('cellular');
+  await shown('You stopped at 8:20 on another device.');
+  await expectAccessible(phone, 'player-fullscreen-elsewhere');
+  await button('Go to 8:20').click();
+  await eventually(async () => (await video()).currentTime).toBe(500);
+  await button('Leave fullscreen').waitFor();
+});
+
+test('once enrolment has ended, a download plays and nothing is offered that would be refused', async () => {
+  const server = await testCollege();
+  const { student, discipline, trees } = await enrolInDemo(server);
+  const phone = await testPhone(server);
+  const { button, press, shown, playsPast } = await playerOn(phone);
+  const refusedOffers = () =>
+    button(
+      /^(Download\b(?! settings)|Retry|Try again|Renew|Add to review|Next class|Submit)/,
+    ).allTextContents();
+  await phone.signIn(student);
+  const page = await phone.open(`/discipline/${discipline.id}`);
+  await button(/^Download Binary search trees/).click();
+  await button(/^Downloaded/).waitFor();
+  await server.unenrol(student.email);
+
+  await phone.open(`/class/${discipline.classes[0]!.id}`);
+  await shown('Contact your college to enrol again and get the summary.');
+  await expectAccessible(phone, 'player-enrolment-ended');
+  expect(await refusedOffers()).toEqual([]);
+  await button('All classes').click();
+  await button(/^Downloaded/).waitFor();
+  expect(await refusedOffers()).toEqual([]);
+
+  await button(new RegExp(`^3, ${trees.title}`)).click();
+  await playsPast(1);
+  await page.getByRole('slider').press('End');
+  await shown('End of the class');
+  await button('Downloaded').click();
+  await button(/^Delete download/).waitFor();
+  expect(await refusedOffers()).toEqual([]);
+  await button('Close').click();
+  await page.getByRole('tab', { name: /^Exercises/ }).click();
+  await button(/Essay$/).click();
+  await shown("You can't submit essays.");
+  expect(await refusedOffers()).toEqual([]);
+  await button('Back').click();
+  await shown('End of the class');
+  await press('All classes');
+  await phone.openTab('Home');
+  await button(/^Progress:/).waitFor();
+  expect(await page.getByText('Not saved').count()).toBe(0);
 });
 
 test.skipIf(!SAMPLES_DIR)(
@@ -327,7 +397,7 @@ test.skipIf(!SAMPLES_DIR)(
       await shown('Downloaded');
       await press('Back');
     }
-    await expect.poll(onServer, POLL).toHaveLength(2);
+    await eventually(onServer).toHaveLength(2);
     const progress = await onServer();
 
     await writeFile(join(folder, 'Rabbit.html'), '<p>More about the Rabbit.</p>');

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { type Phone, videoOf } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { eventually, testCollege, testPhone } from './support/fixtures';
 
 async function signOut(phone: Phone, choice = 'Sign out') {
   const { page } = phone;
   await phone.openTab('Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: choice, exact: true }).click();
-  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+  await phone.button('Sign in').waitFor();
 }
 
 const downloadsTile = ({ page }: Phone) => page.getByRole('button', { name: /^Downloads/ });
@@ -26,12 +26,12 @@ test('signing out keeps unsynced work and chosen downloads for their owner alone
   await phone.setOffline(true);
   await page.getByRole('button', { name: /^1, Class 1\.1/ }).click();
   await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 1.5);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await phone.button('Back').click();
   await phone.openTab('Profile');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByText('1 change not synced').waitFor();
   await page.getByRole('button', { name: 'Sign out and keep downloads' }).click();
-  await page.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+  await phone.button('Sign in').waitFor();
   await phone.setOffline(false);
 
   await phone.signIn(bruno);
@@ -44,7 +44,7 @@ test('signing out keeps unsynced work and chosen downloads for their owner alone
 
   await phone.signIn(ana);
   expect(await downloadsTile(phone).textContent()).toContain('1 class');
-  await expect.poll(() => progressOf(ana), { timeout: 30_000 }).toHaveLength(1);
+  await eventually(() => progressOf(ana)).toHaveLength(1);
 
   await signOut(phone, 'Sign out and delete downloads');
   await phone.signIn(ana);
@@ -80,7 +80,7 @@ test('the theme is remembered, and a deletion request is confirmed only once rec
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.reload();
   await page.getByRole('radio', { name: 'Dark', checked: true }).waitFor();
-  await expect.poll(ground).not.toBe(light);
+  await eventually(ground).not.toBe(light);
 
   await phone.setOffline(true);
   await page.getByRole('button', { name: 'Request data deletion' }).click();

@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { HOUR, MINUTE } from '@lectern/domain';
+import { DAY, HOUR, MINUTE } from '@lectern/domain';
 import type { CourseSpec } from '@lectern/server/testing';
 import { expect, test } from 'vitest';
-import { accessibilityViolations, clippedText, type PhoneOptions, videoOf } from './support';
-import { testCollege, testPhone } from './support/fixtures';
-
-const SOON = { timeout: 30_000 };
+import { type PhoneOptions, videoOf } from './support';
+import { eventually, expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 /** A student who signed in at 18:00 in São Paulo, an hour before the first reminder. */
 async function evening(spec: CourseSpec = {}, options: PhoneOptions = {}) {
@@ -16,7 +14,7 @@ async function evening(spec: CourseSpec = {}, options: PhoneOptions = {}) {
   await phone.context.clock.install({ time: new Date('2027-02-01T18:00:00-03:00') });
   await phone.signIn(student);
   const planned = () => phone.page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(planned, SOON).toContain('Time to study');
+  await eventually(planned).toContain('Time to study');
   return {
     server,
     course,
@@ -35,8 +33,7 @@ test('acceptance check 9: "Remind me later" brings the same reminder back an hou
   await pass(HOUR);
   await button(/1 reminder.*Due since 19:00/).waitFor();
   const words = await notification().innerText();
-  expect(await accessibilityViolations(phone.page)).toEqual([]);
-  await phone.screenshot('reminder-in-page');
+  await expectAccessible(phone, 'reminder-in-page');
 
   await button('Remind me later').click();
   await phone.page.getByText(/^We'll remind you today at 20:0\d$/).waitFor();
@@ -60,8 +57,7 @@ test('acceptance check 10: "Add to calendar" gives a 1-hour event, offline, whos
   await button('Dismiss').click();
   await button(/1 reminder/).click();
   await phone.page.getByRole('dialog').getByText('Time to study').waitFor();
-  expect(await accessibilityViolations(phone.page)).toEqual([]);
-  await phone.screenshot('reminders-due');
+  await expectAccessible(phone, 'reminders-due');
 
   const download = phone.page.waitForEvent('download');
   await button('Add to calendar').click();
@@ -73,7 +69,19 @@ test('acceptance check 10: "Add to calendar" gives a 1-hour event, offline, whos
     'END:VEVENT',
     'END:VCALENDAR',
   ]);
-  await button(/None due/).waitFor();
+  await button(/None due/).click();
+  await phone.shown('Nothing is due.');
+  await expectAccessible(phone, 'reminders-none');
+});
+
+test('after days away, one Dismiss clears the reminders', async () => {
+  const { phone, notification, button } = await evening();
+  await phone.kill();
+  await phone.context.clock.setSystemTime(Date.parse('2027-02-01T20:00:00-03:00') + 3 * DAY);
+  await phone.open();
+  await button(/4 reminders/).waitFor();
+  await button('Dismiss').click();
+  await notification().waitFor({ state: 'detached' });
 });
 
 test('settings changed offline are kept and synced, and quiet hours hold the reminder', async () => {
@@ -81,20 +89,23 @@ test('settings changed offline are kept and synced, and quiet hours hold the rem
   await phone.setOffline(true);
   let page = await phone.open('/notifications');
   await page.getByRole('switch', { name: 'Essay feedback' }).click();
-  await page.getByLabel('Quiet from').fill('18:30');
+  // In this order the warning shows only once the last change is stored.
+  await page.getByLabel('Quiet from').fill('19:30');
   await page.getByLabel('Quiet until').fill('20:00');
+  await page.getByLabel('Quiet from').fill('18:30');
   const warning = 'This time is in your quiet hours, so the reminder will wait until they end.';
   await page.getByText(warning).waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
-  await phone.screenshot('notification-settings');
+  await expectAccessible(phone, 'notification-settings');
 
   page = await phone.relaunch('/notifications');
   await page.getByText(warning).waitFor();
   await phone.setOffline(false);
   const api = await server.signIn(student);
-  await expect
-    .poll(async () => (await api('GET', '/sync')).body.prefs, SOON)
-    .toMatchObject({ feedback: false, quietStart: '18:30', quietEnd: '20:00' });
+  await eventually(async () => (await api('GET', '/sync')).body.prefs).toMatchObject({
+    feedback: false,
+    quietStart: '18:30',
+    quietEnd: '20:00',
+  });
 
   await pass(110 * MINUTE);
   expect(await notification().count()).toBe(0);
@@ -125,11 +136,8 @@ test('a new class is announced, and all fits a small phone at 200% text', async 
   await server.addCourse({ key: 'growing', classes: 4 });
   const page = await phone.open('/notifications');
   await notification().getByText('Class 1.4').waitFor();
-  expect(await clippedText(page)).toEqual([]);
-  expect(await accessibilityViolations(page)).toEqual([]);
-  await phone.screenshot('reminder-large');
+  await expectAccessible(phone, 'reminder-large');
   await button('Dismiss').click();
   await page.getByLabel('Reminder time').scrollIntoViewIfNeeded();
-  expect(await clippedText(page)).toEqual([]);
-  await phone.screenshot('notification-settings-large');
+  await expectAccessible(phone, 'notification-settings-large');
 });

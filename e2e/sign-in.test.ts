@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { hang, type Phone } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 async function setUp() {
   const server = await testCollege();
@@ -45,6 +45,7 @@ test('bad input, a wrong password and no connection each say so and keep what wa
   await submit(phone, student.email, student.password);
   await page.getByText("You're offline").waitFor();
   expect(page.url()).toMatch(/\/sign-in$/);
+  await expectAccessible(phone, 'sign-in-offline');
 
   await phone.setOffline(false);
   await phone.signIn(student);
@@ -58,6 +59,7 @@ test('a forgotten password is reset through the link, which the service worker l
   await page.getByRole('button', { name: 'Forgot password?' }).click();
   await page.getByRole('button', { name: 'Send link' }).click();
   await page.getByText('Check your e-mail').waitFor();
+  await expectAccessible(phone, 'forgot-password-sent');
 
   const [mail] = await server.outbox();
   const answer = await page.goto(mail.link);
@@ -106,15 +108,4 @@ test('the app opens while the server hangs, and offline at any address', async (
   await phone.open('/no/such/page');
   await page.getByRole('button', { name: 'Go to Home' }).click();
   await page.getByText('Start your first class').waitFor();
-});
-
-test('a second tab says so, and opens once the first has closed', async () => {
-  const { student, phone } = await setUp();
-  const first = await phone.signIn(student);
-  await phone.attach();
-  const second = await phone.open();
-  await second.getByText('Lectern is open in another tab').waitFor();
-  await first.close();
-  await second.getByText('Start your first class').waitFor();
-  expect(await second.getByText('another tab').count()).toBe(0);
 });

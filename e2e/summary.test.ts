@@ -3,8 +3,8 @@ import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { courseYaml, folderOf, makeVideo } from '../apps/server/test/support/teacher-files';
-import { accessibilityViolations } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { violationsAsShown } from './support/accessibility';
+import { expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 const FRAME = 'iframe[title="Class summary"]';
 const samples = process.env.SAMPLES_DIR && join(process.env.SAMPLES_DIR, 'summaries');
@@ -43,7 +43,6 @@ test('a summary follows the theme and text size, scrolls what is wide, and opens
   });
   const { phone, classes } = await phoneWith(folder, { width: 320, theme: 'dark', textScale: 2 });
   const body = await openSummary(phone, classes[0].id);
-  await phone.screenshot('summary-large-text');
 
   const look = await body
     .locator('p')
@@ -61,7 +60,15 @@ test('a summary follows the theme and text size, scrolls what is wide, and opens
   }
   const heightOf = async (selector) => (await body.locator(selector).first().boundingBox()).height;
   expect(await heightOf('mo')).toBeGreaterThan((await heightOf('mtable')) * 0.8);
-  expect(await accessibilityViolations(phone.page)).toEqual([]);
+  await expectAccessible(phone, 'summary-large-text');
+
+  // axe-core cannot run in a frame without scripts, so it gets the same document as a page.
+  const alone = await phone.context.newPage();
+  await alone.setContent(await phone.page.locator(FRAME).getAttribute('srcdoc'));
+  // The language is the app page's to declare.
+  await alone.evaluate(() => (document.documentElement.lang = 'en'));
+  expect(await violationsAsShown(alone)).toEqual([]);
+  await alone.close();
 
   await phone.context.route('**/notes', (route) => route.fulfill({ body: 'Notes' }));
   const opened = phone.context.waitForEvent('page');

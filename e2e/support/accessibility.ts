@@ -5,13 +5,12 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** What axe-core finds against WCAG 2.2 AA on the screen, in both themes: a line for each element. */
 export async function accessibilityViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
   const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   const found: string[] = [];
   // The theme that the test chose comes last, so it stays.
   for (const theme of dark ? (['light', 'dark'] as const) : (['dark', 'light'] as const)) {
     await switchTheme(page, theme);
-    found.push(...(await runAxe(page)).map((violation) => `${theme}: ${violation}`));
+    found.push(...(await violationsAsShown(page)).map((violation) => `${theme}: ${violation}`));
   }
   return found;
 }
@@ -22,7 +21,9 @@ async function switchTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<v
   await page.waitForFunction((old) => getComputedStyle(document.body).background !== old, before);
 }
 
-function runAxe(page: Page): Promise<string[]> {
+/** The same, in the present theme only. */
+export async function violationsAsShown(page: Page): Promise<string[]> {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
   return page.evaluate(async (tags) => {
     const inPage = (window as unknown as { axe: typeof axe }).axe;
     // A summary's frame runs no scripts, so axe would wait on it in vain.

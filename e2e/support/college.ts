@@ -4,7 +4,7 @@ import { createServer, type Socket } from 'node:net';
 import { join } from 'node:path';
 import { startTestServer, type TestServer, type TestServerOptions } from '@lectern/server/testing';
 
-export const WEB_DIR = join(import.meta.dirname, '../../apps/mobile/dist/web');
+const WEB_DIR = join(import.meta.dirname, '../../apps/mobile/dist/web');
 
 /** The real server with no content yet, serving the web build. */
 export function startCollege(options: TestServerOptions = {}): Promise<TestServer> {

@@ -1,9 +1,23 @@
 import type { TestServer, TestServerOptions } from '@lectern/server/testing';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
+import { accessibilityViolations, clippedText } from './accessibility';
 import { startCollege } from './college';
-import { openPhone, type Phone, type PhoneOptions } from './phone';
+import { openPhone, PATIENCE_MS, type Phone, type PhoneOptions } from './phone';
 
 // Kept out of the index, which the benchmarks import without vitest.
+
+/** `expect`, for a value that takes a while to come right. */
+export function eventually<Value>(read: () => Value | Promise<Value>) {
+  return expect.poll(read, { timeout: PATIENCE_MS });
+}
+
+/** Checks the screen with axe-core and for clipped text, and saves its picture under `name`. */
+export async function expectAccessible(phone: Phone, name: string): Promise<void> {
+  // A toast or a sheet that is still moving can cover a control for a moment.
+  await eventually(() => accessibilityViolations(phone.page)).toEqual([]);
+  await phone.screenshot(name);
+  expect(await clippedText(phone.page), name).toEqual([]);
+}
 
 /** A server for the running test alone. */
 export async function testCollege(options?: TestServerOptions): Promise<TestServer> {

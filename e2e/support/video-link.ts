@@ -56,5 +56,3 @@ export async function startVideoLink(
   };
   return link;
 }
-
-export type VideoLink = Awaited<ReturnType<typeof startVideoLink>>;
