@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 const MOST_ITEMS = 100;
-/** One batch can work while another waits for the disk. More would only make them smaller. */
-const LANES = 2;
+/** Some batches can work while others wait for the disk. */
+const LANES = 4;
 /** How long a batch that is stuck, as on a lock, keeps its lane. */
 const PATIENCE_MS = 50;
 
@@ -23,7 +23,7 @@ export function batched<Item, Result>(
   run: (items: Item[]) => Promise<(Result | Error)[]>,
 ): (item: Item) => Promise<Result> {
   const waiting: Call<Item, Result>[] = [];
-  let busyLanes = 0;
+  const running = new Set<Call<Item, Result>[]>();
   let gathering = false;
 
   async function settle(calls: Call<Item, Result>[]): Promise<void> {
@@ -40,21 +40,28 @@ export function batched<Item, Result>(
     }
   }
 
+  /** A batch's cost is mostly its round trips, so a smaller one than any under way waits to grow. */
+  function mayStart(): boolean {
+    if (gathering || waiting.length === 0 || running.size === LANES) return false;
+    return running.size === 0 || [...running].some(({ length }) => length <= waiting.length);
+  }
+
   async function runNext(): Promise<void> {
-    if (gathering || waiting.length === 0 || busyLanes === LANES) return;
+    if (!mayStart()) return;
     // One turn of the event loop gathers the requests that have already arrived.
     gathering = true;
     await setImmediate();
     gathering = false;
 
-    busyLanes++;
-    const settled = settle(waiting.splice(0, MOST_ITEMS));
+    const calls = waiting.splice(0, MOST_ITEMS);
+    running.add(calls);
+    const settled = settle(calls);
     void runNext();
     const patience = Promise.withResolvers<void>();
     const timer = setTimeout(patience.resolve, PATIENCE_MS);
     await Promise.race([settled, patience.promise]);
     clearTimeout(timer);
-    busyLanes--;
+    running.delete(calls);
     void runNext();
   }
 
