@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, toTime } from '@lectern/domain';
-import { createTransport, type SendMailOptions } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
 import type { College } from '../../college';
 import { namesIn, writeDurably } from '../../durable-files';
 
@@ -16,6 +16,8 @@ export async function sendMail(
   studentId: string,
   mail: SendMailOptions,
 ): Promise<void> {
+  // Loaded on use: it is slow to load, and the admin command never sends mail.
+  const { createTransport } = await import('nodemailer');
   const message = { ...mail, date: new Date(now()) };
   if (config.smtpUrl) {
     const transport = createTransport({
