@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import pMap from 'p-map';
 import type { AdminContext } from '../../admin/context';
 import type { College } from '../../college';
 import { FileProblem, Findings } from '../../input/findings';
@@ -14,6 +15,8 @@ import type { PreparedVideo } from './video/known-videos';
 import { examineVideo, prepareVideo, type VideoJob } from './video/prepare-video';
 
 const REFUSAL = 'Nothing was published:';
+/** A copy mostly waits for the disk to flush, and those that wait together share a commit. */
+const COPIES_AT_ONCE = 8;
 
 interface Run {
   findings: Findings;
@@ -71,20 +74,25 @@ async function prepareVideos(
   findings.stopIfAny(REFUSAL);
 
   const videos = new Map<string, PreparedVideo>();
-  for (const [index, [file, job]] of [...jobs].entries()) {
+  let begun = 0;
+  async function prepare([file, job]: [string, VideoJob]): Promise<void> {
     if (job.kind === 'convert') {
       print(
         `${job.plan.picture.copy ? 'Repacking' : 'Converting'} ${file}, because ${job.reason}.`,
       );
     }
+    const place = `Video ${(begun += 1)} of ${jobs.size}, ${file}`;
     const onProgress = (share: number): void =>
-      progress(
-        () =>
-          `Video ${index + 1} of ${jobs.size}, ${file}: ${Math.floor(Math.min(share, 1) * 100)}%`,
-      );
+      progress(() => `${place}: ${Math.floor(Math.min(share, 1) * 100)}%`);
     const video = await findings.attempt({ file }, () => prepareVideo(college, job, onProgress));
     if (video) videos.set(job.path, video);
   }
+  const { copies = [], conversions = [] } = Object.groupBy(jobs, ([, { kind }]) =>
+    kind === 'convert' ? 'conversions' : 'copies',
+  );
+  await pMap(copies, prepare, { concurrency: COPIES_AT_ONCE });
+  // One ffmpeg already uses every core.
+  for (const conversion of conversions) await prepare(conversion);
   findings.stopIfAny(REFUSAL);
 
   const unchanged = [...jobs.values()].filter(({ kind }) => kind === 'stored').length;

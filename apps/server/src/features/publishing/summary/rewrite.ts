@@ -89,7 +89,7 @@ async function rewriteElement(node: Element, scope: Scope, job: Job): Promise<Ch
   const { name, attribs } = node;
   if (name === 'script' && attribs.type?.startsWith('math/tex')) {
     const warn = (message: string): void => job.warn(node, message);
-    const formula = await renderTex(textContent(node), attribs.type.includes('display'), warn);
+    const formula = renderTex(textContent(node), attribs.type.includes('display'), warn);
     return rewriteNodes(formula, scope, job);
   }
   if (DROPPED.has(name) || staysHidden(node, job)) return [];
@@ -121,7 +121,7 @@ async function rewriteElement(node: Element, scope: Scope, job: Job): Promise<Ch
 
 async function rewriteNodes(nodes: ChildNode[], scope: Scope, job: Job): Promise<ChildNode[]> {
   const rewritten: ChildNode[][] = [];
-  for (const node of scope.inCode ? nodes : await renderFormulas(nodes, job)) {
+  for (const node of scope.inCode ? nodes : renderFormulas(nodes, job)) {
     if (isText(node)) rewritten.push([node]);
     else if (isTag(node)) rewritten.push(await rewriteElement(node, scope, job));
   }

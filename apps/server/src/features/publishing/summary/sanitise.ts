@@ -21,7 +21,7 @@ const MATH_ATTRIBUTES = words(`
   width height depth voffset columnalign rowalign columnspan rowspan`);
 
 /** The classes by which the app's style sheet adjusts what Temml writes. */
-const MATH_CLASSES = ['tml-*', 'wbk-*'];
+const MATH_CLASSES = [/^(?:tml|wbk)-/];
 
 const LENGTHS = [/^(?:-?[\d.]+(?:em|ex|pt|px|%)?(?: |$)){1,4}$/];
 const LINE = [/^[\d.]+(?:em|pt|px) (?:solid|dashed|double)$/];

@@ -1,4 +1,5 @@
 import { type ChildNode, isTag, isText, Text } from 'domhandler';
+import temml from 'temml';
 import { quote } from '../../../input/text';
 import { element, parseHtml, type SummaryContext } from './tree';
 
@@ -8,12 +9,11 @@ const CLOSERS: Record<string, string> = { '\\(': '\\)', '\\[': '\\]', $$: '$$' }
 const LINE_BREAK = '\u2028';
 
 /** Shows a formula that cannot be read as its TeX, and says so. */
-export async function renderTex(
+export function renderTex(
   tex: string,
   displayMode: boolean,
   warn: (message: string) => void,
-): Promise<ChildNode[]> {
-  const { default: temml } = await import('temml');
+): ChildNode[] {
   try {
     return parseHtml(temml.renderToString(tex, { displayMode, throwOnError: true })).children;
   } catch (error) {
@@ -31,7 +31,7 @@ function toNodes(text: string): ChildNode[] {
     );
 }
 
-async function renderRun(run: ChildNode[], context: SummaryContext): Promise<ChildNode[]> {
+function renderRun(run: ChildNode[], context: SummaryContext): ChildNode[] {
   const [first] = run;
   if (!first) return run;
   const text = run.map((node) => (isText(node) ? node.data : LINE_BREAK)).join('');
@@ -50,17 +50,14 @@ async function renderRun(run: ChildNode[], context: SummaryContext): Promise<Chi
     }
     const inner = text.slice(index + opener.length, end).replace(/[\u2028\u00A0]/g, ' ');
     const tex = environment ? opener + inner + closer : inner;
-    parts.push(toNodes(text.slice(done, index)), await renderTex(tex, opener !== '\\(', warn));
+    parts.push(toNodes(text.slice(done, index)), renderTex(tex, opener !== '\\(', warn));
     done = end + closer.length;
   }
   return done === 0 ? run : [...parts.flat(), ...toNodes(text.slice(done))];
 }
 
 /** Turns the TeX among sibling nodes into MathML. Editors put `<br>` inside long formulas. */
-export async function renderFormulas(
-  siblings: ChildNode[],
-  context: SummaryContext,
-): Promise<ChildNode[]> {
+export function renderFormulas(siblings: ChildNode[], context: SummaryContext): ChildNode[] {
   const parts: ChildNode[][] = [];
   let run: ChildNode[] = [];
   for (const node of siblings) {
@@ -68,9 +65,9 @@ export async function renderFormulas(
       run.push(node);
       continue;
     }
-    parts.push(await renderRun(run, context), [node]);
+    parts.push(renderRun(run, context), [node]);
     run = [];
   }
-  parts.push(await renderRun(run, context));
+  parts.push(renderRun(run, context));
   return parts.flat();
 }

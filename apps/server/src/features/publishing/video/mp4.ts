@@ -1,4 +1,4 @@
-import { type FileHandle, open } from 'node:fs/promises';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 import { createFile, type ISOFile, Log, MP4BoxBuffer, VisualSampleEntry } from 'mp4box';
 import { FileProblem } from '../../../input/findings';
 import { pictureFault } from './phone-format';
@@ -25,18 +25,18 @@ const UNIT = 0x1_0000;
 // mp4box prints to the console about harmless oddities of camera files, and cannot be told not to.
 Log.error = (): void => undefined;
 
-async function readAt(file: FileHandle, start: number, size: number): Promise<Buffer<ArrayBuffer>> {
-  const { buffer, bytesRead } = await file.read(Buffer.alloc(size), 0, size, start);
-  return buffer.subarray(0, bytesRead);
+function readAt(file: number, start: number, size: number): Buffer<ArrayBuffer> {
+  const buffer = Buffer.alloc(size);
+  return buffer.subarray(0, readSync(file, buffer, 0, size, start));
 }
 
 /** The first top-level boxes, from their headers alone. Empty when the file is not an MP4. */
-async function listTopBoxes(file: FileHandle): Promise<TopBox[]> {
-  const { size: fileSize } = await file.stat();
+function listTopBoxes(file: number): TopBox[] {
+  const { size: fileSize } = fstatSync(file);
   const boxes: TopBox[] = [];
   let start = 0;
   while (start + 8 <= fileSize && boxes.length < MAX_TOP_BOXES) {
-    const header = await readAt(file, start, 16);
+    const header = readAt(file, start, 16);
     const type = header.toString('latin1', 4, 8);
     if (start === 0 && !FIRST_BOXES.has(type)) break;
     let size = header.readUInt32BE(0) || fileSize - start;
@@ -96,17 +96,16 @@ function unfit(reason: string): Mp4Verdict {
   return { kind: 'unfit', reason };
 }
 
-async function judge(file: FileHandle): Promise<Mp4Verdict> {
-  const boxes = await listTopBoxes(file);
+function judge(file: number): Mp4Verdict {
+  const boxes = listTopBoxes(file);
   const index = boxes.find(({ type }) => type === 'moov');
   const media = boxes.find(({ type }) => type === 'mdat');
   if (boxes[0]?.type !== 'ftyp') return unfit('it is not an MP4 file');
-  if ((await readAt(file, 8, 4)).toString('latin1') === 'qt  ')
-    return unfit('it is a QuickTime file');
+  if (readAt(file, 8, 4).toString('latin1') === 'qt  ') return unfit('it is a QuickTime file');
   if (!index || index.size > MAX_READ_BYTES) return unfit('its index cannot be read');
   if (!media) throw new FileProblem('The file is cut short. Copy or export it again.');
 
-  const indexBytes = await readAt(file, index.start, index.size);
+  const indexBytes = readAt(file, index.start, index.size);
   let verdict: Mp4Verdict;
   try {
     verdict = judgeMovie(parseMovie(indexBytes));
@@ -118,7 +117,7 @@ async function judge(file: FileHandle): Promise<Mp4Verdict> {
 
   for (const box of [index, ...boxes.filter(({ type }) => METADATA_BOXES.has(type))]) {
     const size = Math.min(box.size, MAX_READ_BYTES);
-    const bytes = box === index ? indexBytes : await readAt(file, box.start, size);
+    const bytes = box === index ? indexBytes : readAt(file, box.start, size);
     if (LOCATION_MARKS.some((mark) => bytes.includes(mark, 0, 'latin1'))) {
       return unfit('it records where it was filmed');
     }
@@ -127,7 +126,11 @@ async function judge(file: FileHandle): Promise<Mp4Verdict> {
 }
 
 /** Whether a file can go to phones as it is. Reads only its index, and needs no ffmpeg. */
-export async function inspectMp4(path: string): Promise<Mp4Verdict> {
-  await using file = await open(path);
-  return await judge(file);
+export function inspectMp4(path: string): Mp4Verdict {
+  const file = openSync(path, 'r');
+  try {
+    return judge(file);
+  } finally {
+    closeSync(file);
+  }
 }

@@ -60,7 +60,7 @@ export async function examineVideo(college: College, path: string): Promise<Vide
   const untouched = await recallVideo(college, stamp);
   if (untouched) return { kind: 'stored', path, stamp, video: untouched };
 
-  const verdict = await inspectMp4(path);
+  const verdict = inspectMp4(path);
   if (verdict.kind === 'ready') {
     checkLength(verdict.seconds);
     return { kind: 'copy', path, stamp, seconds: verdict.seconds };
@@ -107,7 +107,7 @@ async function convertIn(
     const report = (seconds: number): void => onProgress(seconds / (plan.seconds ?? Infinity));
     await withFfmpeg(reason, convert({ source: path, target, plan }, report));
 
-    const result = await inspectMp4(target);
+    const result = inspectMp4(target);
     if (result.kind === 'unfit') {
       throw new FileProblem(`It could not be converted: afterwards, ${result.reason}.`);
     }

@@ -193,6 +193,6 @@ test('a damaged index gives a verdict, never a crash', async () => {
   const damage = fc.tuple(fc.integer({ min: 40, max: bytes.indexOf('mdat') - 16 }), fc.nat(255));
   for (const [at, value] of await fc.sample(damage, { seed: 2, numRuns: 150 })) {
     await writeFile(source, bytes.with(at, value));
-    expect(['ready', 'unfit']).toContain((await inspectMp4(source)).kind);
+    expect(['ready', 'unfit']).toContain(inspectMp4(source).kind);
   }
 });
