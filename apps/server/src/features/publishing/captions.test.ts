@@ -21,6 +21,9 @@ second
 01:01:01.029 --> 01:01:02.000
 42
 
+NOTE
+nor is this
+
 first
 00:01.500 --> 00:03.000 line:10% align:start
 <v Ana><b>Olá</b></v>
@@ -35,6 +38,9 @@ test.each([
     'SRT with spaces on blank lines and none at the arrow',
     SRT.replace('\n\n', '\n \n').replaceAll(' --> ', '-->'),
   ],
+  ['WebVTT whose cues open with a line of one space', VTT.replace('start\n', 'start\n \n')],
+  ['SRT with a blank line after every line', SRT.replaceAll('\n', '\n\n')],
+  ['SRT with a blank line inside a cue', SRT.replace('Olá\n', 'Olá\n\n')],
   ['SRT with styling', SRT.replace('Olá\n', '{\\an8}<font color="red"><i>Olá</i></font><br>')],
   ['WebVTT with a header, styles, notes, names and tags, whatever its extension', VTT],
 ])('reads %s', async (_name, content) => {

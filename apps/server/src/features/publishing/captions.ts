@@ -9,9 +9,16 @@ import { publishLimits } from './limits';
 // Also matches a timing line with a mistyped arrow, so that it is refused and not skipped.
 const TIMING = /^\d+:\S+\s*-->|-->\s*\d+:\d\d[:.]|^\d+:\d\d:[\d.,]+\s*[-–—=]*>\s*\d/;
 const SBV_TIMING = /^\d+:\d\d:\d\d\.\d+,\d+:\d\d:\d\d\.\d+$/m;
+const NOT_SPEECH = /^(WEBVTT|NOTE|STYLE|REGION)(\s|$)/;
 // Only the formats' own tags: "List<String>" and "a < b" are speech.
 const MARKUP =
   /<\/?(?:[biu]|ruby|rt)(?:\.[^<>\s]*)?>|<\/?(?:c|v|lang|font)(?:[.\s][^<>]*)?>|<\d[\d:.]+>|\{\\[^{}]*\}/gi;
+
+interface Line {
+  text: string;
+  number: number;
+  afterBlank: boolean;
+}
 
 function toPlainText(text: string): string {
   return decodeHTMLStrict(text.replace(/<br\s*\/?>/gi, '\n').replace(MARKUP, ''))
@@ -32,6 +39,31 @@ function checkTiming(timing: string, line: number): void {
   if (endSec < startSec) throw new FileProblem('This caption ends before it starts.', line);
 }
 
+/** A cue's name stands between a blank line and its timing. A number may lack one or the other. */
+function namesCue({ text, afterBlank }: Line, next: Line | undefined): boolean {
+  if (!next || !TIMING.test(next.text)) return false;
+  return /^\d+$/.test(text) ? afterBlank || !next.afterBlank : afterBlank && !next.afterBlank;
+}
+
+/**
+ * Puts a blank line where each cue ends and nowhere else. The parser would join cues that have
+ * none between them, and drop the speech that follows a stray one.
+ */
+function toRegularSrt(lines: string[]): string {
+  return lines
+    .map((text, index): Line => ({ text, number: index + 1, afterBlank: !lines[index - 1] }))
+    .filter(({ text }) => text !== '')
+    .map((line, index, filled) => {
+      const { text, number, afterBlank } = line;
+      if (TIMING.test(text)) {
+        checkTiming(text, number);
+        return `\n${text.replace(/^([^-]+)-->\s*(\S+).*/, '$1 --> $2').replaceAll(',', '.')}`;
+      }
+      return namesCue(line, filled[index + 1]) || (afterBlank && NOT_SPEECH.test(text)) ? '' : text;
+    })
+    .join('\n');
+}
+
 /** Reads WebVTT or SRT, whatever the file's extension, into plain-text cues sorted by start. */
 export async function readCaptions(file: string): Promise<Cue[]> {
   const text = readText(file, publishLimits.captionsBytes);
@@ -42,15 +74,8 @@ export async function readCaptions(file: string): Promise<Cue[]> {
     throw new FileProblem(`It is neither WebVTT nor SRT.${looksLike} Export it as one of those.`);
   }
 
-  const regular = lines.map((line, index) => {
-    // Without a blank line before it, the parser would take a cue for the last one's speech.
-    if (/^\d+$/.test(line) && TIMING.test(lines[index + 1] ?? '')) return '';
-    if (!TIMING.test(line)) return line;
-    checkTiming(line, index + 1);
-    return `\n${line.replace(/^([^-]+)-->\s*(\S+).*/, '$1 --> $2').replaceAll(',', '.')}`;
-  });
-  // Cues now look alike in both formats. The WebVTT parser would take "size: 3" for a setting.
-  const { cues } = await parseText(regular.join('\n'), { type: 'srt' });
+  // The WebVTT parser would take speech such as "size: 3" for a setting.
+  const { cues } = await parseText(toRegularSrt(lines), { type: 'srt' });
 
   return cues
     .map((cue) => ({
