@@ -20,6 +20,8 @@ export class DatabaseClosedError extends Error {
 export class Database {
   private readonly lane = new Lane();
   private closed = false;
+  /** A rollback failed, so a transaction may be open, and would swallow a lone statement. */
+  private inDoubt = false;
 
   private constructor(private readonly sql: SqlConnection) {}
 
@@ -53,7 +55,8 @@ export class Database {
       const runAll = async (): Promise<void> => {
         for (const [sql, params] of statements) await this.sql.run(sql, params);
       };
-      await (statements.length > 1 ? this.transaction(runAll) : runAll());
+      const commitsItself = statements.length === 0 || (statements.length === 1 && !this.inDoubt);
+      await (commitsItself ? runAll() : this.transaction(runAll));
       runInAction(() => updates.forEach((update) => update()));
       return result;
     });
@@ -72,15 +75,21 @@ export class Database {
   }
 
   private async transaction(work: () => Promise<void>): Promise<void> {
+    if (this.inDoubt) await this.rollBack();
     await this.sql.exec('BEGIN IMMEDIATE');
+    this.inDoubt = false;
     try {
       await work();
       await this.sql.exec('COMMIT');
     } catch (error) {
-      // SQLite has already rolled back after some errors, a full disk among them.
-      await this.sql.exec('ROLLBACK').catch(() => undefined);
+      await this.rollBack();
       throw error;
     }
+  }
+
+  /** It also fails where SQLite has already rolled back, as on a full disk. */
+  private rollBack(): Promise<void> {
+    return this.sql.exec('ROLLBACK').catch(() => void (this.inDoubt = true));
   }
 
   private async migrate(): Promise<void> {
