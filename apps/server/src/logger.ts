@@ -3,7 +3,10 @@ import winston from 'winston';
 
 export type Logger = winston.Logger;
 
-/** One JSON object a line, or plain text on a terminal. Callers never pass a request's address, headers or body. */
+/**
+ * One JSON object a line, or plain text on a terminal. Callers never pass a request's address,
+ * headers or body.
+ */
 export function createLogger(level: string, stream: Writable): Logger {
   const { combine, json, simple, timestamp } = winston.format;
   const terminal = 'isTTY' in stream && stream.isTTY === true;

@@ -6,7 +6,7 @@ import { startTestServer, type Answer, type CourseSpec, type TestServerOptions }
 
 export const onMysql = Boolean(process.env.LECTERN_TEST_MYSQL);
 
-export const courseSpec = { everyClass: { questions: 2, essays: 2 } };
+const courseSpec = { everyClass: { questions: 2, essays: 2 } };
 
 /** One server for a whole test file, with a clock that only tests move. */
 export async function collegeForFile(options: TestServerOptions = {}) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RouteName } from '@lectern/domain';
 import { ok, photoForm, png, type collegeForFile } from './fixture';
 
-export type Request = [method: string, path: string, body?: unknown];
+type Request = [method: string, path: string, body?: unknown];
 
 /** A student with one record of each kind, and a good request of theirs to every route. */
 export async function studentWithRequests({

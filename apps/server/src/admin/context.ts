@@ -1,7 +1,5 @@
 import type { College } from '../college';
 
-export { AdminError } from './error';
-
 export interface AdminContext {
   /** Opens the database on first use, so that `--help` and usage errors touch nothing. */
   open(): Promise<College>;

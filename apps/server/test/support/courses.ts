@@ -6,7 +6,7 @@ import { storeVideo, type StoredVideo } from '../../src/features/media';
 /** A list of things, or how many of them to make up. Keys default to the place in the list. */
 type Some<Spec> = number | Spec[];
 
-export interface ClassSpec {
+interface ClassSpec {
   key?: string;
   title?: string;
   /** 600 unless given; never read from the video. */
@@ -20,7 +20,7 @@ export interface ClassSpec {
   essays?: Some<Partial<PreparedEssay>>;
 }
 
-export interface DisciplineSpec {
+interface DisciplineSpec {
   key?: string;
   title?: string;
   classes?: Some<ClassSpec>;

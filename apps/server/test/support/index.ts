@@ -1,5 +1,5 @@
-export { createClient, type Answer, type Client } from './client';
-export type { CatalogueSpec, ClassSpec, CourseSpec, DisciplineSpec } from './courses';
+export { createClient, type Answer } from './client';
+export type { CourseSpec } from './courses';
 export { createDatabase, hasMysql, startMysql } from './mysql';
 export {
   startTestServer,

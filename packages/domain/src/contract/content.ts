@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countSchema, idSchema, timeSchema } from './fields';
+import { limits } from './limits';
 
 export const levelSchema = z.enum(['undergraduate', 'postgraduate']);
 export type Level = z.infer<typeof levelSchema>;
@@ -20,7 +21,7 @@ export const catalogueCourseSchema = courseSchema.extend({
 });
 export type CatalogueCourse = z.infer<typeof catalogueCourseSchema>;
 
-export const classOutlineSchema = z.object({
+const classOutlineSchema = z.object({
   id: idSchema,
   disciplineId: idSchema,
   title: z.string(),
@@ -34,7 +35,7 @@ export const classOutlineSchema = z.object({
 });
 export type ClassOutline = z.infer<typeof classOutlineSchema>;
 
-export const disciplineSchema = z.object({
+const disciplineSchema = z.object({
   id: idSchema,
   courseId: idSchema,
   title: z.string(),
@@ -53,17 +54,17 @@ export const questionSchema = z.object({
   id: idSchema,
   classId: idSchema,
   stem: z.string(),
-  options: z.array(z.string()).min(2).max(5),
+  options: z.array(z.string()).min(limits.questionMinOptions).max(limits.questionMaxOptions),
   correctIndex: countSchema,
   explanation: z.string(),
 });
 export type ObjectiveQuestion = z.infer<typeof questionSchema>;
 
-export const exerciseSchema = z.object({ id: idSchema, classId: idSchema, prompt: z.string() });
+const exerciseSchema = z.object({ id: idSchema, classId: idSchema, prompt: z.string() });
 export type DiscursiveExercise = z.infer<typeof exerciseSchema>;
 
 /** One caption, as plain text. A class's cues are sorted by start and may overlap. */
-export const cueSchema = z.object({ startSec: z.number(), endSec: z.number(), text: z.string() });
+const cueSchema = z.object({ startSec: z.number(), endSec: z.number(), text: z.string() });
 export type Cue = z.infer<typeof cueSchema>;
 
 export const classContentSchema = classOutlineSchema.extend({

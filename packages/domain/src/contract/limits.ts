@@ -8,6 +8,8 @@ export const limits = {
   playedRanges: 10_000,
   /** Reviews of one item in one write. */
   reviewsPerWrite: 500,
+  questionMinOptions: 2,
+  questionMaxOptions: 5,
   noteCharacters: 280,
   essayMinCharacters: 20,
   essayMaxCharacters: 5_000,

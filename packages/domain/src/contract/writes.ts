@@ -32,7 +32,7 @@ export type ProgressWrite = z.infer<typeof progressWriteSchema>;
 
 export const answerWriteSchema = z.object({
   questionId: idSchema,
-  chosenIndex: countSchema.max(4),
+  chosenIndex: countSchema.max(limits.questionMaxOptions - 1),
   answeredAt: sentTimeSchema,
 });
 

@@ -23,7 +23,7 @@ export interface Bearer {
   onRejected(): void;
 }
 
-export type Tagged<Value> = Success<Value> & { etag: string | null };
+type Tagged<Value> = Success<Value> & { etag: string | null };
 export type Revalidated<Value> = Tagged<Value> | { kind: 'unchanged' } | Failure;
 
 /** An HTTP answer from any transport. */

@@ -1,4 +1,4 @@
-export { Downloads, type RequestOutcome } from './downloads';
+export { Downloads } from './downloads';
 export type { Shortage } from './library';
 export type { DownloadOption } from './options';
 export {
@@ -7,9 +7,8 @@ export {
   type DownloadPorts,
   type FileRequest,
   type MediaFolder,
-  type OpenFile,
   type StoredFile,
 } from './ports';
 export type { Problem } from './records';
 export { CLASSES_AHEAD, DOWNLOAD_DAYS, type NetworkWait } from './rules';
-export type { CopyStatus, Download, LocalVideo, Wait } from './status';
+export type { CopyStatus, Download, Wait } from './status';

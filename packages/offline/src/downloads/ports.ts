@@ -16,7 +16,7 @@ export interface FileRequest {
 }
 
 /** A file that a video player can read until `close`. */
-export interface OpenFile {
+interface OpenFile {
   uri: string;
   close(): void;
 }

@@ -3,7 +3,7 @@ import type { NetworkKind } from '../ports';
 import type { Copy } from './records';
 
 export const DOWNLOAD_DAYS = 30;
-export const EXPIRY_WARNING_DAYS = 7;
+const EXPIRY_WARNING_DAYS = 7;
 /** How many unwatched classes the "keep ahead" option downloads. */
 export const CLASSES_AHEAD = 3;
 

@@ -1,3 +1,2 @@
-export type { Draft } from './drafts';
-export { Essays, type AttachOutcome, type SubmitOutcome } from './essays';
+export { Essays, type AttachOutcome } from './essays';
 export type { EssayPorts, Photos, PhotoSource, PhotoUpload, Picked } from './ports';

@@ -1,7 +1,6 @@
 export type { Ending, OpenClass, OpenOptions } from './open-class';
 export { Playback } from './playback';
-export { SPEEDS, type Speed } from './preferences';
+export { SPEEDS } from './preferences';
 export { Standby } from './standby';
-export type { Phase, Transport } from './transport';
 export type { Trouble } from './video-feed';
 export type { Reading, VideoEvent, VideoPort, VideoSource } from './video-port';

@@ -2,7 +2,7 @@
 export type Verdict = 'accepted' | 'unsure' | 'rejected';
 
 /** A set of things that the student did: the end state has all accepted ones, and no others. */
-export class Tally<Thing> {
+class Tally<Thing> {
   readonly required = new Set<Thing>();
   readonly allowed = new Set<Thing>();
 

@@ -1,4 +1,3 @@
-export { Life } from './life';
 export { TestClock } from './test-clock';
-export type { Fault, SentRequest } from './test-link';
+export type { Fault } from './test-link';
 export { TestPhone } from './test-phone';

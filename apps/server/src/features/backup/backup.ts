@@ -2,7 +2,7 @@ import { constants } from 'node:fs';
 import { copyFile, readdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { AdminError } from '../../admin/context';
+import { AdminError } from '../../admin/error';
 import { SQLITE_FILE, type Tables } from '../../database';
 import { flushToDisk, makeFolder, namesIn } from '../../durable-files';
 import { photoFolder } from '../essays';

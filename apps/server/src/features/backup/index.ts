@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
-import { AdminError, type AdminContext } from '../../admin/context';
+import type { AdminContext } from '../../admin/context';
+import { AdminError } from '../../admin/error';
 import { backUp } from './backup';
 
 export function registerBackup(program: Command, admin: AdminContext): void {

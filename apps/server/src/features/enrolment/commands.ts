@@ -1,6 +1,7 @@
 import { emailSchema } from '@lectern/domain';
 import type { Command } from 'commander';
-import { AdminError, type AdminContext } from '../../admin/context';
+import type { AdminContext } from '../../admin/context';
+import { AdminError } from '../../admin/error';
 import type { Db } from '../../database';
 
 /** The student that an operator names on the command line. */

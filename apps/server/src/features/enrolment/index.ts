@@ -1,2 +1,2 @@
 export { registerUnenrol, requireStudentId } from './commands';
-export { enrolStudents, type EnrolOutcome, type RosterEntry } from './enrol';
+export { enrolStudents, type RosterEntry } from './enrol';

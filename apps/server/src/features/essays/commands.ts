@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import { countCharacters } from '@lectern/domain';
 import type { Command } from 'commander';
-import { AdminError, type AdminContext } from '../../admin/context';
+import type { AdminContext } from '../../admin/context';
+import { AdminError } from '../../admin/error';
 import { printable } from '../../admin/printable';
 import { batchesOf } from '../../rows';
 import { writeForStudent } from '../records';

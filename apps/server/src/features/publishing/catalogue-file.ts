@@ -1,19 +1,13 @@
-import type { Level } from '@lectern/domain';
 import { decodeHTMLStrict } from 'entities/decode';
 import { z } from 'zod';
 import { FileProblem, type Findings, type Place } from '../../input/findings';
 import { readText } from '../../input/read-file';
 import { tidyLine } from '../../input/text';
+import type { PreparedCourse } from '../content';
 import { checkFields, fieldSet, keyField, levelField, textField, titleField } from './fields';
 import { publishLimits } from './limits';
 
-export interface CatalogueRow {
-  key: string;
-  title: string;
-  level: Level;
-  area: string;
-  description: string;
-}
+type CatalogueRow = Omit<PreparedCourse, 'disciplines'>;
 
 /** Strict, so that "R&D" and "?a=1&copy=2" are left alone. Exports often escape twice. */
 function decodeEntities(text: string): string {

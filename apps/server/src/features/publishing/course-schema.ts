@@ -1,3 +1,4 @@
+import { limits } from '@lectern/domain';
 import { z } from 'zod';
 import { quote } from '../../input/text';
 import {
@@ -28,12 +29,16 @@ function keyedList<Item extends z.ZodType<{ key: string }>>(item: Item): z.ZodAr
   });
 }
 
-const OPTION_COUNT = 'must have 2 to 5 items.';
+const { questionMinOptions, questionMaxOptions } = limits;
+const OPTION_COUNT = `must have ${questionMinOptions} to ${questionMaxOptions} items.`;
 
 const questionSchema = fieldSet({
   key: keyField,
   stem: filledTextField,
-  options: z.array(filledTextField).min(2, OPTION_COUNT).max(5, OPTION_COUNT),
+  options: z
+    .array(filledTextField)
+    .min(questionMinOptions, OPTION_COUNT)
+    .max(questionMaxOptions, OPTION_COUNT),
   correctIndex: z
     .string()
     .trim()

@@ -9,12 +9,12 @@ import type { ClassEntry, CourseEntry } from './course-schema';
 import { prepareSummary } from './summary/prepare-summary';
 
 /** A video file, with the name by which messages know it. */
-export interface VideoSource {
+interface VideoSource {
   path: string;
   name: string;
 }
 
-export type DraftClass = Omit<PreparedClass, 'video' | 'durationSec'> & { source: VideoSource };
+type DraftClass = Omit<PreparedClass, 'video' | 'durationSec'> & { source: VideoSource };
 
 /** A course with everything read and checked except its videos. */
 export type DraftCourse = Omit<CourseEntry, 'disciplines'> & {

@@ -3,14 +3,9 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { FileProblem, type Findings, type Place } from '../../input/findings';
 import { MB, readText } from '../../input/read-file';
 import { quote, tidyLine } from '../../input/text';
+import type { RosterEntry } from '../enrolment';
 
-export interface RosterRow {
-  email: string;
-  name: string;
-  courseKey: string;
-  password?: string;
-  line: number;
-}
+type RosterRow = RosterEntry & { line: number };
 
 type Column = 'email' | 'name' | 'course' | 'password';
 
@@ -105,7 +100,7 @@ function readRow(
   cells: string[],
   header: Header,
   report: (message: string) => void,
-): Omit<RosterRow, 'line'> | undefined {
+): RosterEntry | undefined {
   if (cells.slice(header.cells.length).some(Boolean)) {
     report(
       `The row has more cells than there are headings. Quote any that holds "${header.delimiter}".`,
