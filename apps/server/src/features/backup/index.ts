@@ -4,6 +4,8 @@ import type { AdminContext } from '../../admin/context';
 import { AdminError } from '../../admin/error';
 import { backUp } from './backup';
 
+const MYSQL_DUMP = 'mysqldump --single-transaction --no-tablespaces --set-gtid-purged=OFF';
+
 export function registerBackup(program: Command, admin: AdminContext): void {
   program
     .command('backup <folder>')
@@ -13,7 +15,7 @@ export function registerBackup(program: Command, admin: AdminContext): void {
       const { store, config } = await admin.open();
       if (store.dialect !== 'sqlite') {
         throw new AdminError(
-          'This college is on MySQL. Run "mysqldump --single-transaction", then copy DATA_DIR.',
+          `This college is on MySQL. Run "${MYSQL_DUMP} <database>", then copy DATA_DIR.`,
         );
       }
       const folder = resolve(path);
