@@ -17,5 +17,11 @@ export const uploadPhoto: typeof Native.uploadPhoto = async (upload) => {
 export const guardedPhoto: typeof Native.guardedPhoto = async (uri, headers) => {
   const answer = await fetch(uri, { headers });
   if (!answer.ok) throw new Error(`The photo could not be fetched: ${answer.status}`);
-  return { uri: URL.createObjectURL(await answer.blob()) };
+  // An object URL would hold its photo in memory until the page closes.
+  const reader = new FileReader();
+  reader.readAsDataURL(await answer.blob());
+  return new Promise((resolve, reject) => {
+    reader.onload = () => resolve({ uri: reader.result as string });
+    reader.onerror = () => reject(reader.error);
+  });
 };
