@@ -303,6 +303,7 @@ test("fullscreen shows a failed save and another device's position", async () =>
   await shown("Your progress isn't saved yet");
   await expectAccessible(phone, 'player-fullscreen-unsaved');
   await page.evaluate(MEND_DATABASE);
+  await page.getByRole('slider').press('PageUp');
   const pausedAt = Math.floor((await video()).currentTime);
   await eventually(async () => (await onServer())[0]?.positionSec).toBe(pausedAt);
   await page.getByText("Your progress isn't saved yet").waitFor({ state: 'detached' });

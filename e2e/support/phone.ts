@@ -25,6 +25,12 @@ type Connection = 'wifi' | 'cellular' | 'unknown';
 
 export const PATIENCE_MS = 30_000;
 
+/** Where it is now about noon, so that no run meets midnight, quiet hours or the daily reminder. */
+function zoneAtNoon(): string {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
 /** A phone with empty storage and the app not yet launched. */
 export async function openPhone(server: { url: string }, options: PhoneOptions = {}) {
   const profile = await mkdtemp(join(tmpdir(), 'lectern-phone-'));
@@ -35,7 +41,7 @@ export async function openPhone(server: { url: string }, options: PhoneOptions =
     viewport: { width: options.width ?? 390, height: options.height ?? 844 },
     hasTouch: true,
     colorScheme: options.theme ?? 'light',
-    timezoneId: options.timezone,
+    timezoneId: options.timezone ?? zoneAtNoon(),
   });
   context.setDefaultTimeout(PATIENCE_MS);
   // tsx wraps named functions in this helper, also those that are sent to the page.

@@ -3,10 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { picker } from './fakes/expo-image-picker';
 import { CONTAINER, disk } from './fakes/file-system/disk';
-import { setUpApp } from './support/app';
+import { press, setUpApp } from './support/app';
 
 const app = setUpApp();
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function prepareEssay() {
   const course = await app.college.addCourse({ everyClass: { essays: 1 } });

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { setUpApp } from './support/app';
+import { press, setUpApp } from './support/app';
 
 const app = setUpApp();
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('a round shows no grade until the answer is stored, and says when it was not', async () => {
   const course = await app.college.addCourse({ classes: 1, everyClass: { questions: 1 } });

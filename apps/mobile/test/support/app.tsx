@@ -1,5 +1,5 @@
 import type { Engine, Session } from '@lectern/offline';
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { AppState } from 'react-native';
@@ -14,6 +14,11 @@ export interface TestApp {
   signIn(student: { email: string; password: string }): Promise<Engine>;
   /** Renders the real routes at a path, on real timers. Read the result through `screen`. */
   open(path?: string): Promise<void>;
+}
+
+/** Waits until a button is there and enabled, and presses it. */
+export async function press(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Call it once at the top of a test file. Each test then begins signed out. */

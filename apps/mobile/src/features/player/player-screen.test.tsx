@@ -4,7 +4,7 @@ import * as Orientation from 'expo-screen-orientation';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import appConfig from '../../../app.config';
 import { enterPictureInPicture, loading, players } from '../../../test/fakes/expo-video';
-import { setUpApp } from '../../../test/support/app';
+import { press, setUpApp } from '../../../test/support/app';
 
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
@@ -26,8 +26,6 @@ afterEach(() => {
 });
 
 const settle = () => new Promise((resolve) => setImmediate(resolve));
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 /** The real screen, engine and adapter over the fake player, with a class left at 4:12. */
 async function openClass({ downloaded = false } = {}) {
