@@ -240,12 +240,15 @@ test('the controls work by touch and keyboard on a small phone with large text',
   await page.mouse.up();
   const middle = await second();
   expect(Math.abs(middle - 300)).toBeLessThan(10);
+  await button('Back 10 seconds').tap();
   await button('Forward 10 seconds').tap();
   await bar.press('ArrowRight');
-  await button('Back 10 seconds').tap();
   await eventually(second).toBe(middle + 10);
 
+  // The other device watches after this one's last seek has been saved.
   const api = await server.signIn(student);
+  const saved = async () => (await api('GET', '/sync')).body.progress[0]?.positionSec;
+  await eventually(saved).toBe(middle + 10);
   const updatedAt = new Date().toISOString();
   await api('PUT', `/progress/${first!.id}`, {
     positionSec: 90,

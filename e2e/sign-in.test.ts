@@ -70,8 +70,10 @@ test('a forgotten password is reset through the link, which the service worker l
 test('a 401 returns to Sign-in, and the same student carries on', async () => {
   const { server, student, phone } = await setUp();
   await phone.signIn(student);
+  // Killed first, or the running app could meet the 401 before the launch does.
+  await phone.kill();
   await server.revokeTokens(student.email);
-  const page = await phone.relaunch('/course');
+  const page = await phone.open('/course');
   await page.getByText('Your sign-in has ended').waitFor();
   expect(await page.getByRole('textbox', { name: 'E-mail' }).inputValue()).toBe(student.email);
   await phone.signIn(student);
