@@ -49,8 +49,13 @@ async function make({ course, key, kicker, title, video, captions }: Class): Pro
   for (const [index, slide] of slides.entries()) {
     const svg = contentSlide(slide, `${index + 1} / ${slides.length}`);
     await addPicture(svg);
-    if (slide.still)
-      await camera.shoot({ ...FRAME, file: join(folder, slide.still), svg, crop: PANEL });
+    if (!slide.still) continue;
+    await camera.shoot({
+      ...FRAME,
+      file: join(folder, slide.still),
+      svg: ground + svg,
+      crop: PANEL,
+    });
   }
   encode(pictures, narration, work, join(folder, video));
   await writeFile(join(folder, captions), toWebVtt(narration.cues));
