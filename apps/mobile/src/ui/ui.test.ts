@@ -71,6 +71,7 @@ test.each(Object.values(themes))('$scheme: each ink is readable on its grounds',
     [colors.onToast, colors.toast],
     [colors.toastAction, colors.toast],
     [colors.text, colors.raised],
+    [tints.brand.ink, colors.raised],
     [tints.neutral.ink, colors.sunken],
     [tints.neutral.ink, tints.brand.fill],
   ];

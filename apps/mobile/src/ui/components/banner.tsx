@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fillOf } from '../theme/cached-styles';
+import { useTextScale } from '../theme/text-size';
 import { useTheme } from '../theme/theme-context';
 import type { Tint } from '../theme/themes';
-import { radius, space } from '../theme/tokens';
+import { LARGE_TEXT, radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -32,16 +34,17 @@ const ICONS: Record<Tint, IconName> = {
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tint = 'neutral', icon = ICONS[tint], action } = props;
   const { fill, ink } = useTheme().tints[tint];
+  const stacked = useTextScale() > LARGE_TEXT;
   const urgent = tint === 'danger';
   useAnnouncement(urgent ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View
       role={urgent ? 'alert' : 'status'}
       aria-live={urgent ? undefined : 'polite'}
-      style={[styles.banner, { backgroundColor: fill }]}
+      style={[styles.banner, fillOf(fill)]}
     >
-      <View style={styles.notice}>
-        <Icon name={icon} size={20} color={ink} />
+      <View style={[styles.notice, stacked && styles.wholeLine]}>
+        {!stacked && <Icon name={icon} size={20} color={ink} />}
         <View style={styles.words}>
           {Boolean(title) && (
             <Text variant="label" color={ink}>
@@ -54,7 +57,7 @@ export function Banner(props: BannerProps): ReactElement {
         </View>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, stacked && styles.under]}>
           <Text variant="label" color={ink} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -76,7 +79,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   notice: { flexGrow: 1, flexBasis: 210, flexDirection: 'row', gap: 10, paddingVertical: space.md },
+  wholeLine: { flexBasis: '100%' },
   words: { flex: 1, gap: space.xxs },
   action: { maxWidth: '100%', alignItems: 'center', justifyContent: 'center' },
+  under: { paddingBottom: space.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { radius, size, space } from '../theme/tokens';
+import { LARGE_TEXT, radius, size, space } from '../theme/tokens';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { inputStyle, useFocus } from './input';
 
 export interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
-  /** Also the field's name for screen readers. */
+  /** Also the field's name for screen readers. Large text has room only for "Search". */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -17,6 +18,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { focused, handlers } = useFocus(props);
+  const largeText = useTextScale() > LARGE_TEXT;
   return (
     <View style={[styles.field, focused && styles.focused]}>
       <Icon name="search-outline" size={20} tone="muted" />
@@ -33,6 +35,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         placeholderTextColor={colors.muted}
         {...props}
         {...handlers}
+        placeholder={largeText ? 'Search' : props.placeholder}
         style={styles.input}
       />
       {props.value !== '' && (

@@ -51,7 +51,7 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
                 {option.label}
               </Text>
               {option.detail !== undefined && (
-                <Text variant="small" center color={chosen ? colors.brand : tints.neutral.ink}>
+                <Text variant="small" center color={chosen ? tints.brand.ink : tints.neutral.ink}>
                   {option.detail}
                 </Text>
               )}

@@ -123,6 +123,10 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     marginTop: space.xxxl,
     borderTopLeftRadius: radius.xxl,
     borderTopRightRadius: radius.xxl,
+    // In the dark theme the ground is nearly the colour of the scrim.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.ground,
     boxShadow: shadows.floating,
   },

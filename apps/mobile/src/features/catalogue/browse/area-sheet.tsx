@@ -100,7 +100,7 @@ function AreaRow({ area, checked, marks, onToggle }: AreaRowProps): ReactElement
       style={styles.row}
     >
       <Icon
-        name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+        name={checked ? 'checkbox' : 'square-outline'}
         size={24}
         tone={checked ? 'brand' : 'muted'}
       />

@@ -54,6 +54,7 @@ export const CourseBody = observer(function CourseBody(props: CourseBodyProps): 
   return (
     <List
       data={[...syllabus, ...related]}
+      firstRows={4}
       keyExtractor={keyByPlace}
       header={
         <>

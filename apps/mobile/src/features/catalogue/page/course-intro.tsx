@@ -100,7 +100,7 @@ function About({ course }: { course: CatalogueCourse }): ReactElement {
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginBottom: space.xs },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  total: { flexGrow: 1, gap: 0, paddingVertical: space.md },
+  total: { flexGrow: 1, gap: 0, padding: space.md },
   about: { gap: space.sm },
   more: { alignSelf: 'flex-start', marginVertical: -space.sm, paddingHorizontal: 0 },
 });
