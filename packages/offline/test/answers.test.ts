@@ -53,6 +53,15 @@ describe('answers', () => {
     expect(phone.engine.answers.all).toMatchObject([{ correct: true, synced: true }]);
   });
 
+  test('are graded but not recorded once enrolment has ended', async () => {
+    const { phone, questions, server, student } = await openQuiz();
+    await server.unenrol(student.email);
+    await phone.sync();
+    expect(await phone.engine.answers.submit(questions[0], 0)).toBe(true);
+    await phone.sync();
+    expect([phone.engine.answers.all, phone.engine.queue.refusals]).toEqual([[], []]);
+  });
+
   test('an option that does not exist is refused, and nothing is stored', async () => {
     const { phone, questions } = await openQuiz();
     await expect(phone.engine.answers.submit(questions[0], 3)).rejects.toThrow('no option 3');

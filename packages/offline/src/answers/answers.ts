@@ -51,18 +51,21 @@ export class Answers {
 
   /** How often the question was answered wrongly. */
   missesOf(questionId: string): number {
-    return this.misses.get(questionId) ?? 0;
+    // Computed, so that an answer to one question does not redraw the rows of all the others.
+    return computed(() => this.misses.get(questionId) ?? 0).get();
   }
 
   /** Grades, stores and queues an answer, then says if it was right. Rejects if it was not stored. */
   submit(question: ObjectiveQuestion, chosenIndex: number): Promise<boolean> {
-    const { database, device, ports } = this.core;
+    const { account, database, device, ports } = this.core;
     return database.commit((batch) => {
       if (question.options[chosenIndex] === undefined) {
         throw new RangeError(`The question has no option ${chosenIndex}.`);
       }
-      const id = ports.randomId();
       const correct = isCorrect(question, chosenIndex);
+      // The server would refuse it, and the student has been told that no more is recorded.
+      if (!account.enrolled) return correct;
+      const id = ports.randomId();
       this.records.write(batch, id, {
         id,
         classId: question.classId,

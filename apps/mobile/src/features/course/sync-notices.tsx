@@ -1,21 +1,17 @@
-import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
-import { Banner, plural, showToast } from '@/ui';
+import { Banner, plural } from '@/ui';
 import { EnrolmentEnded } from './enrolment-ended';
 
 /** What the student should know before studying: enrolment, connection and unsent work. */
 export const SyncNotices = observer(function SyncNotices(): ReactElement {
-  const { account, device, queue, sync, report } = useEngine();
+  const engine = useEngine();
+  const { account, device, queue, sync } = engine;
   const { notSynced, refusals, unsent } = queue;
   const [stuck] = notSynced;
   const [refusal] = refusals;
-
-  function showFailure(error: unknown): void {
-    report(error);
-    showToast(failures.notStored.message, { error: true });
-  }
 
   return (
     <>
@@ -45,7 +41,7 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
           icon="sync-outline"
           title={`${plural(notSynced.length, 'change')} not synced`}
           message={`Kept on this phone: ${queue.describe(stuck)}${andOthers(notSynced.length)}.`}
-          action={{ label: 'Retry', onPress: () => void queue.retry().catch(showFailure) }}
+          action={{ label: 'Retry', onPress: () => attempt(engine, queue.retry()) }}
         />
       )}
       {refusal && (
@@ -55,7 +51,7 @@ export const SyncNotices = observer(function SyncNotices(): ReactElement {
           message={refusal.message}
           action={{
             label: refusals.length > 1 ? `Next (${refusals.length - 1} more)` : 'Dismiss',
-            onPress: () => void queue.dismiss(refusal).catch(showFailure),
+            onPress: () => attempt(engine, queue.dismiss(refusal)),
           }}
         />
       )}

@@ -17,7 +17,7 @@ interface QuizResultsProps {
 
 export const QuizResults = observer(function QuizResults(props: QuizResultsProps): ReactElement {
   const { content, grades, onRepeat, onLeave } = props;
-  const { answers, device, review } = useEngine();
+  const { account, answers, device, review } = useEngine();
   const { failure, save } = useSave();
   const [added, setAdded] = useState<number | null>(null);
   const missedIds = content.questions.filter((_, index) => !grades[index]).map(({ id }) => id);
@@ -25,7 +25,8 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
   const addMissed = async (): Promise<void> =>
     setAdded(await review.addQuestions(content, missedIds));
 
-  const offersAdding = missedIds.length > 0 && added === null;
+  const canAdd = account.enrolled && missedIds.length > 0;
+  const offersAdding = canAdd && added === null;
   const footer = (
     <Button label="Done" variant={offersAdding ? 'soft' : 'primary'} onPress={onLeave} />
   );
@@ -41,7 +42,7 @@ export const QuizResults = observer(function QuizResults(props: QuizResultsProps
           </Text>
         )}
       </Card>
-      {missedIds.length > 0 && (
+      {canAdd && (
         <Button
           label="Add missed questions to review list"
           variant={offersAdding ? 'primary' : 'soft'}

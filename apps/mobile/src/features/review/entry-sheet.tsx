@@ -2,9 +2,10 @@ import { limits, textSchema } from '@lectern/domain';
 import type { ReviewEntry } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSave } from '@/features/quiz';
 import { useEngine } from '@/shell';
-import { Banner, Button, Sheet, SheetAction, TextField } from '@/ui';
+import { Banner, Button, Sheet, SheetAction, space, TextField } from '@/ui';
 import { openEntry } from './navigation';
 import { useReviewActions } from './use-review-actions';
 import { describeObstacle, describeStart, previewOfEntry } from './wording';
@@ -34,29 +35,35 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactElement {
   };
 
   const editing = draft !== null;
-  // With the keyboard up there is room for little more than the field and one button.
   return (
     <Sheet
       visible
       title={editing ? 'Your note' : previewOfEntry(entry).title}
       onClose={saveAndClose}
       footer={
-        editing && <Button label="Save note" disabled={Boolean(problem)} onPress={saveAndClose} />
+        editing && (
+          <View style={styles.buttons}>
+            <Button
+              label="Save note"
+              disabled={Boolean(problem)}
+              onPress={saveAndClose}
+              style={styles.save}
+            />
+            <Button compact label="Discard changes" variant="quiet" onPress={onClose} />
+          </View>
+        )
       }
     >
       {editing ? (
-        <>
-          <TextField
-            autoFocus
-            multiline
-            label="What to remember"
-            hint={`Up to ${limits.noteCharacters} characters.`}
-            error={problem ?? failure}
-            value={draft}
-            onChangeText={setDraft}
-          />
-          <Button compact label="Discard changes" variant="quiet" onPress={onClose} />
-        </>
+        <TextField
+          autoFocus
+          multiline
+          label="What to remember"
+          hint={`Up to ${limits.noteCharacters} characters.`}
+          error={problem ?? failure}
+          value={draft}
+          onChangeText={setDraft}
+        />
       ) : (
         <EntryActions entry={entry} onClose={onClose} onNote={() => setDraft(entry.item.note)} />
       )}
@@ -70,7 +77,8 @@ const EntryActions = observer(function EntryActions(
   const { entry, onClose, onNote } = props;
   const { item, subject } = entry;
   const { markReviewed, remove } = useReviewActions();
-  const opens = useEngine().review.canOpen(entry);
+  const { account, review } = useEngine();
+  const opens = review.canOpen(entry);
   const obstacle = describeObstacle(entry);
   const isClass = item.kind === 'class';
   const closeAnd = (action: () => void) => (): void => {
@@ -89,19 +97,21 @@ const EntryActions = observer(function EntryActions(
       ) : (
         <Banner tint="due" title={obstacle.title} message={obstacle.message} />
       )}
-      {subject.kind !== 'withdrawn' && (
+      {account.enrolled && subject.kind !== 'withdrawn' && (
         <SheetAction
           icon="checkmark"
           label="Mark reviewed"
           onPress={closeAnd(() => markReviewed(item))}
         />
       )}
-      <SheetAction
-        icon="create-outline"
-        label={item.note ? 'Edit note' : 'Add a note'}
-        caption={item.note}
-        onPress={onNote}
-      />
+      {account.enrolled && (
+        <SheetAction
+          icon="create-outline"
+          label={item.note ? 'Edit note' : 'Add a note'}
+          caption={item.note}
+          onPress={onNote}
+        />
+      )}
       <SheetAction
         danger
         icon="trash-outline"
@@ -110,4 +120,10 @@ const EntryActions = observer(function EntryActions(
       />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  // Side by side, since the keyboard leaves room for the field and one line of buttons.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.xs },
+  save: { flexGrow: 1, maxWidth: '100%' },
 });

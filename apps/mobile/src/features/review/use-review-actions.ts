@@ -1,5 +1,5 @@
-import { failures } from '@lectern/offline';
 import type { ReviewRef } from '@lectern/offline/review';
+import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { formatClock, showToast } from '@/ui';
 import { describeDue } from './wording';
@@ -12,13 +12,8 @@ interface ReviewActions {
 
 /** Changes to the list that report their outcome in a toast, once they are stored. */
 export function useReviewActions(): ReviewActions {
-  const { review, report } = useEngine();
-  const attempt = (change: Promise<void>): void => {
-    change.catch((error: unknown) => {
-      report(error);
-      showToast(failures.notStored.message, { error: true });
-    });
-  };
+  const engine = useEngine();
+  const { account, review } = engine;
 
   const addClass = async (classId: string, positionSec: number): Promise<void> => {
     const added = await review.addClass(classId, positionSec);
@@ -34,13 +29,13 @@ export function useReviewActions(): ReviewActions {
 
   const remove = async (ref: ReviewRef): Promise<void> => {
     await review.remove(ref);
-    const undo = { label: 'Undo', onPress: () => attempt(review.restore(ref)) };
-    showToast('Removed from your review list', { action: undo });
+    const undo = { label: 'Undo', onPress: () => attempt(engine, review.restore(ref)) };
+    showToast('Removed from your review list', { action: account.enrolled ? undo : undefined });
   };
 
   return {
-    addClass: (classId, positionSec) => attempt(addClass(classId, positionSec)),
-    markReviewed: (ref) => attempt(markReviewed(ref)),
-    remove: (ref) => attempt(remove(ref)),
+    addClass: (classId, positionSec) => attempt(engine, addClass(classId, positionSec)),
+    markReviewed: (ref) => attempt(engine, markReviewed(ref)),
+    remove: (ref) => attempt(engine, remove(ref)),
   };
 }
