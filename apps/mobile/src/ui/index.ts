@@ -30,4 +30,4 @@ export * from './theme/themes';
 export * from './theme/tokens';
 export * from './theme/typography';
 export * from './theme/use-app-fonts';
-export * from './use-after-paint';
+export * from './after-paint';

@@ -1,4 +1,4 @@
-import { ROUND_SIZE } from '@lectern/offline/review';
+import { type ReviewEntry, ROUND_SIZE } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,9 +7,11 @@ import { Button, Card, formatCount, space, Text } from '@/ui';
 import { startRound } from './navigation';
 import { describeMix, describeUpcoming } from './wording';
 
-export const DueCard = observer(function DueCard(): ReactElement {
-  const { entries, today } = useEngine().review;
+export const DueCard = observer(function DueCard(props: { entries: ReviewEntry[] }): ReactElement {
+  const { entries } = props;
+  const { account, review } = useEngine();
   const due = entries.filter((entry) => entry.due);
+  const startable = account.enrolled ? due.length : 0;
   return (
     <Card style={{ padding: space.xl }}>
       <View>
@@ -17,11 +19,11 @@ export const DueCard = observer(function DueCard(): ReactElement {
           {due.length > 0 ? `${formatCount(due.length)} due today` : 'Nothing due today'}
         </Text>
         <Text variant="caption" tone="muted">
-          {due.length > 0 ? describeMix(due) : describeUpcoming(entries, today)}
+          {due.length > 0 ? describeMix(due) : describeUpcoming(entries, review.today)}
         </Text>
       </View>
-      {due.length > 0 && <Button label="Start review" onPress={startRound} />}
-      {due.length > ROUND_SIZE && (
+      {startable > 0 && <Button label="Start review" onPress={startRound} />}
+      {startable > ROUND_SIZE && (
         <Text variant="caption" tone="muted">
           {`A round takes only the ${ROUND_SIZE} that have waited longest. The rest will keep.`}
         </Text>

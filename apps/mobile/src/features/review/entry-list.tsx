@@ -4,11 +4,9 @@ import {
   type ReviewFilter,
   reviewFilters,
 } from '@lectern/offline/review';
-import { observer } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { SyncNotices } from '@/features/course';
 import { type Searchable, useSearch } from '@/features/search';
-import { useEngine } from '@/shell';
 import {
   IconButton,
   keyByPlace,
@@ -23,6 +21,7 @@ import { DueCard } from './due-card';
 import { EntryRow } from './entry-row';
 import { FilterChips } from './filter-chips';
 import { NoRows } from './no-rows';
+import { useEntries } from './use-entries';
 import { previewOfEntry } from './wording';
 
 interface Heading {
@@ -52,15 +51,17 @@ function rowsOf(entries: readonly ReviewEntry[], filter: ReviewFilter): Row[] {
 }
 
 /** The list under its due card, filters and search. */
-export const EntryList = observer(function EntryList(props: {
+export const EntryList = memo(function EntryList(props: {
   onOptions: (entry: ReviewEntry) => void;
 }): ReactElement {
   const { onOptions } = props;
-  const { review } = useEngine();
-  const [filter, setFilter] = useState<ReviewFilter>(review.dueCount > 0 ? 'due' : 'all');
+  const entries = useEntries();
+  const [filter, setFilter] = useState<ReviewFilter>(
+    entries.some(reviewFilters.due) ? 'due' : 'all',
+  );
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const { documents, marks, preparing, prepare } = useSearch(review.entries, ENTRIES, query ?? '');
+  const { documents, marks, preparing, prepare } = useSearch(entries, ENTRIES, query ?? '');
   const rows = useMemo(() => rowsOf(documents, filter), [documents, filter]);
   const renderRow = useCallback(
     (row: Row) =>
@@ -91,7 +92,7 @@ export const EntryList = observer(function EntryList(props: {
       />
       <SyncNotices />
       {query === null ? (
-        <DueCard />
+        <DueCard entries={entries} />
       ) : (
         <SearchField
           autoFocus

@@ -18,13 +18,9 @@ interface ReviewQuestionProps {
 }
 
 /** Asks a listed question again. Its note may give the answer away, so that comes afterwards. */
-export const ReviewQuestion = observer(function ReviewQuestion(
-  props: ReviewQuestionProps,
-): ReactElement {
+export function ReviewQuestion(props: ReviewQuestionProps): ReactElement {
   const { entry, ...step } = props;
   const { item, subject } = entry;
-  const { review } = useEngine();
-  const dueDay = review.entryOf(item)?.dueDay;
   return (
     <QuestionStep {...step}>
       {item.note !== '' && (
@@ -39,11 +35,18 @@ export const ReviewQuestion = observer(function ReviewQuestion(
         caption={subject.outline?.title}
         onPress={() => openClass(item.classId)}
       />
-      {dueDay !== undefined && (
-        <Text variant="caption" tone="muted" center>
-          {describeDue(dueDay, review.today)}
-        </Text>
-      )}
+      <NextDue entry={entry} />
     </QuestionStep>
+  );
+}
+
+const NextDue = observer(function NextDue(props: { entry: ReviewEntry }): ReactElement | null {
+  const { review } = useEngine();
+  const dueDay = review.entryOf(props.entry.item)?.dueDay;
+  if (dueDay === undefined) return null;
+  return (
+    <Text variant="caption" tone="muted" center>
+      {describeDue(dueDay, review.today)}
+    </Text>
   );
 });

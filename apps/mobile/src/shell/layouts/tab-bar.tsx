@@ -5,28 +5,23 @@ import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'r
 import { View } from 'react-native';
 import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
 import { useEngine } from '../contexts';
-
-export const TABS = [
-  { name: 'index', href: '/', label: 'Home', icon: 'home' },
-  { name: '(course)', href: '/course', label: 'Course', icon: 'book' },
-  { name: 'catalogue', href: '/catalogue', label: 'Catalogue', icon: 'compass' },
-  { name: 'review', href: '/review', label: 'Review', icon: 'repeat' },
-  { name: 'profile', href: '/profile', label: 'Profile', icon: 'person' },
-] as const;
-
-type Tab = (typeof TABS)[number];
+import { type Tab, TABS } from './tabs';
+import { useTabsAhead } from './use-tabs-ahead';
 
 export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactElement {
-  const { state, navigateToTab, insets } = props;
+  const { state, descriptors, insets } = props;
   const styles = useStyles();
   const pathname = usePathname();
   const current = state.routes[state.index];
   const { dueCount } = useEngine().review;
+  useTabsAhead(props, pathname === '/');
 
   function open(tab: Tab): void {
     const route = state.routes.find(({ name }) => name === tab.name);
-    if (!route) return;
-    if (route !== current) navigateToTab(route.key);
+    if (!route || !current) return;
+    // The router's queue would hold the switch back by a frame.
+    const action = { type: 'NAVIGATE', payload: { name: route.name, params: route.params } };
+    if (route !== current) descriptors[current.key]?.navigation.dispatchSync(action);
     // A second tap leads to the tab's first screen, even when a link skipped over it.
     else if (pathname !== tab.href) router.dismissTo(tab.href);
   }

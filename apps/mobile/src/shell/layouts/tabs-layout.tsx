@@ -2,7 +2,8 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NO_HEADER } from './plain-stack';
-import { TabBar, TABS } from './tab-bar';
+import { TabBar } from './tab-bar';
+import { TABS } from './tabs';
 
 export function TabsLayout(): ReactElement {
   return (

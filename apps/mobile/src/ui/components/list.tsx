@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAfterPaint } from '../after-paint';
 import { space } from '../theme/tokens';
-import { useAfterPaint } from '../use-after-paint';
 
 const DRAW_AHEAD = 250;
 const NO_ROWS = { data: [], renderItem: null };
