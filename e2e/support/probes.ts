@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Locator, Page } from 'playwright-core';
 import type { Phone } from './phone';
 
@@ -37,6 +38,23 @@ function paintedAt(text: string): Promise<number> {
 
 const watchFor = (text: string): string =>
   `void (globalThis.painted = (${paintedAt.toString()})(${JSON.stringify(text)}))`;
+
+/** How long a finger rests on the glass in an ordinary tap. */
+const FINGER_DOWN_MS = 70;
+
+/**
+ * Taps as a finger does. A locator's own tap lifts at once and runs checks in the page, and both
+ * would be timed as the app's work.
+ */
+export async function touch({ cdp }: Phone, target: Locator): Promise<void> {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${String(target)} is not on the screen.`);
+  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await pause(FINGER_DOWN_MS);
+  await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 /**
  * The milliseconds from the last tap or key of `act` until a frame is painted that shows `text`,
