@@ -4,8 +4,8 @@ import {
   readSampleCourses,
   sampleCatalogueFiles,
 } from '../packages/offline/test/support/sample-catalogues';
-import { accessibilityViolations, clippedText, type PhoneOptions } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import type { PhoneOptions } from './support';
+import { eventually, expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 const ODD_AREA = 'R&D, 100%25 + "more"';
 const COURSES = [
@@ -20,8 +20,6 @@ const COURSES = [
   })),
 ];
 
-const eventually = <Value>(read: () => Value | Promise<Value>) =>
-  expect.poll(read, { timeout: 30_000 });
 const search = (page: Page) => page.getByRole('searchbox', { name: 'Search courses' });
 const count = (page: Page) => eventually(() => page.getByTestId('course-count').textContent());
 const row = (page: Page, name: string) =>
@@ -116,7 +114,7 @@ test.each(['online', 'offline'])('search and filters, %s', async (connection) =>
   await search(page).fill('c++');
   await page.getByText('No courses match').waitFor();
   expect(await page.getByRole('checkbox', { checked: true }).count()).toBe(4);
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'catalogue-no-match');
   await button(page, 'Search everywhere').click();
   await count(page).toBe('1 course');
   await button(page, 'Clear filters').click();
@@ -198,7 +196,7 @@ test('with nothing stored it says so, and fills itself once the connection is ba
   await phone.setOffline(true);
   await phone.openTab('Catalogue');
   await page.getByText('Connect once, and the catalogue will stay on this phone.').waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'catalogue-not-reached');
   await phone.context.unrouteAll();
   await phone.setOffline(false);
   await count(page).toBe('1 course');
@@ -209,10 +207,11 @@ test.each<[string, PhoneOptions]>([
   ['dark, narrow and at 200% text', { theme: 'dark', width: 320, textScale: 2 }],
 ])('is accessible: %s', async (name, options) => {
   const { phone, page, own, other } = await signedIn(options);
-  async function check(screen: string) {
-    await phone.screenshot(`catalogue-${screen}-${name.split(',')[0]}`);
-    expect([...(await accessibilityViolations(page)), ...(await clippedText(page))]).toEqual([]);
-  }
+  const check = (screen: string) =>
+    expectAccessible(phone, `catalogue-${screen}-${name.split(',')[0]}`);
+  await phone.openTab('Catalogue');
+  await count(page).toBe('66 courses');
+  await check('all');
   await phone.open('/catalogue?q=comp&area=Computing');
   await count(page).toBe('3 courses');
   await check('results');

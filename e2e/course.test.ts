@@ -1,8 +1,8 @@
 import type { ClassOutline } from '@lectern/domain';
 import type { TestServer, TestStudent } from '@lectern/server/testing';
 import { expect, test } from 'vitest';
-import { accessibilityViolations, clippedText, videoOf } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { videoOf } from './support';
+import { expectAccessible, testCollege, testPhone } from './support/fixtures';
 
 const titled = (...titles: string[]) => titles.map((title) => ({ title }));
 
@@ -162,10 +162,8 @@ test.each(LOOKS)('the screens are accessible and nothing is clipped: $name', asy
   const { server, student } = await studyingStudent();
   const phone = await testPhone(server, look);
   async function check(name: string, landmark: string) {
-    await phone.page.getByText(landmark).filter({ visible: true }).first().waitFor();
-    await phone.screenshot(`${name}-${look.name}`);
-    expect(await accessibilityViolations(phone.page), name).toEqual([]);
-    expect(await clippedText(phone.page), name).toEqual([]);
+    await phone.shown(landmark).waitFor();
+    await expectAccessible(phone, `${name}-${look.name}`);
   }
 
   const page = await phone.open('/forgot-password');

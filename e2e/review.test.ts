@@ -2,10 +2,9 @@ import type { ReviewItem } from '@lectern/domain';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { answer, button, recordsOf, rowsOf, seedList, shown } from './review-support';
-import { accessibilityViolations, clippedText, type PhoneOptions, videoOf } from './support';
-import { testCollege, testPhone } from './support/fixtures';
+import { type PhoneOptions, videoOf } from './support';
+import { eventually, expectAccessible, testCollege, testPhone } from './support/fixtures';
 
-const PATIENT = { timeout: 30_000 };
 const EMPTY_TEXT = 'Add classes or missed questions to review them here.';
 
 const QUESTIONS = [
@@ -53,7 +52,7 @@ async function choose(page: Page, title: string, action: string): Promise<void> 
 }
 
 const expectRows = (page: Page, count: number) =>
-  expect.poll(() => rowsOf(page).count(), PATIENT).toBe(count);
+  eventually(() => rowsOf(page).count()).toBe(count);
 
 const filter = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
@@ -88,7 +87,7 @@ test('acceptance check 5: answers to a downloaded class are graded offline and s
     (await recordsOf(server, student)).answers
       .map(({ correct }: { correct: boolean }) => correct)
       .sort();
-  await expect.poll(grades, PATIENT).toEqual([false, true, true]);
+  await eventually(grades).toEqual([false, true, true]);
 });
 
 test('acceptance check 11: two missed questions are added once', async () => {
@@ -100,21 +99,21 @@ test('acceptance check 11: two missed questions are added once', async () => {
   await phone.open(`/quiz/${classId}`);
   for (const letter of ['B', 'A', 'C']) {
     await answer(page, letter);
-    if (letter === 'B') expect(await accessibilityViolations(page)).toEqual([]);
+    if (letter === 'B') await expectAccessible(phone, 'quiz-answered');
     await button(page, /^(Next question|See results)$/).click();
   }
   await button(page, 'Add missed questions to review list').click();
   await shown(page, '2 questions added to your review list.').waitFor();
   await button(page, 'Add missed questions to review list').click();
   await shown(page, 'Already on your review list.').waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'quiz-results');
 
   await phone.open('/');
   await page.getByRole('tab', { name: 'Review, 2 due' }).waitFor();
   await button(page, /2 to review/).click();
   await expectRows(page, 2);
   expect(await rowsOf(page).first().innerText()).toContain('Missed once · Due today');
-  await expect.poll(listedOnServer, PATIENT).toHaveLength(2);
+  await eventually(listedOnServer).toHaveLength(2);
 });
 
 test('a class opens at the moment at which it was added', async () => {
@@ -123,7 +122,7 @@ test('a class opens at the moment at which it was added', async () => {
   const page = await phone.open(`/class/${classId}?at=200`);
   const position = async () =>
     Number(await page.getByRole('slider', { name: 'Position' }).getAttribute('aria-valuenow'));
-  await expect.poll(position, PATIENT).toBeGreaterThanOrEqual(200);
+  await eventually(position).toBeGreaterThanOrEqual(200);
   await button(page, 'Add to review list').click();
   await button(page, 'On review list').click();
   await shown(page, 'Already on your review list').waitFor();
@@ -155,7 +154,7 @@ test('a round survives opening a class, loses nothing when left, and ends with a
   await page.waitForURL(`/class/${classId}`);
   await button(page, 'Back').click();
   await shown(page, 'Wrong. The answer is A.').waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'round-question');
   await button(page, 'Back').click();
 
   await shown(page, '2 due today').waitFor();
@@ -166,12 +165,12 @@ test('a round survives opening a class, loses nothing when left, and ends with a
   await button(page, 'Finish round').click();
   await shown(page, '1 of 2 remembered').waitFor();
   await shown(page, 'Next: 2 questions tomorrow').waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'round-summary');
 
   await button(page, 'Done').click();
   await shown(page, 'All caught up').waitFor();
   const reviews = async () => (await listedOnServer()).map((item) => item.reviews.length);
-  await expect.poll(reviews, PATIENT).toEqual([1, 1, 1, 1]);
+  await eventually(reviews).toEqual([1, 1, 1, 1]);
 });
 
 test('the list works offline on a small phone with large text, and syncs afterwards', async () => {
@@ -187,12 +186,11 @@ test('the list works offline on a small phone with large text, and syncs afterwa
   await phone.setOffline(true);
   const page = await phone.relaunch('/review');
   await expectRows(page, 4);
-  expect(await clippedText(page)).toEqual([]);
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'review-large');
 
   await button(page, /^Trees Can't play offline · Due yesterday/).click();
   await shown(page, "This class can't play offline").waitFor();
-  expect(await accessibilityViolations(page)).toEqual([]);
+  await expectAccessible(phone, 'review-sheet-large');
   await button(page, 'Add a note').click();
   const note = page.getByRole('textbox', { name: 'What to remember' });
   await note.fill('x'.repeat(281));
@@ -223,9 +221,7 @@ test('the list works offline on a small phone with large text, and syncs afterwa
   await button(page, 'Search').click();
   for (const [query, text] of Object.entries({ arvore: 'Qual é', rotation: 'Trees' })) {
     await page.getByRole('searchbox').fill(query);
-    await expect
-      .poll(() => rowsOf(page).allInnerTexts(), PATIENT)
-      .toEqual([expect.stringContaining(text)]);
+    await eventually(() => rowsOf(page).allInnerTexts()).toEqual([expect.stringContaining(text)]);
   }
   await page.getByRole('searchbox').fill('zzzz');
   await button(page, 'Show the whole list').click();
@@ -234,7 +230,7 @@ test('the list works offline on a small phone with large text, and syncs afterwa
   await phone.setOffline(false);
   const summary = async () =>
     (await listedOnServer()).map(({ note: text, reviews }) => `${reviews.length}${text}`).sort();
-  await expect.poll(summary, PATIENT).toEqual(['0', '0Rotations <again>', '1', '1']);
+  await eventually(summary).toEqual(['0', '0Rotations <again>', '1', '1']);
 });
 
 test('an edited question shows its new text, and a withdrawn one says so', async () => {
@@ -251,7 +247,7 @@ test('an edited question shows its new text, and a withdrawn one says so', async
   await button(page, /^Qual é.*Withdrawn/).click();
   await shown(page, 'This question was withdrawn').waitFor();
   await button(page, 'Remove').click();
-  await expect.poll(listedOnServer, PATIENT).toHaveLength(3);
+  await eventually(listedOnServer).toHaveLength(3);
 });
 
 test('a quiz that is not downloaded says so offline, and loads on a retry', async () => {
