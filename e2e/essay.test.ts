@@ -83,7 +83,7 @@ test('acceptance check 8: a submitted essay reopens read-only with status "submi
   await server.admin('feedback', essay.id, 'Clear, and <right>.');
   await phone.open(path);
   await page.getByText('Clear, and <right>.').waitFor();
-  await phone.setTheme('dark');
+  await phone.shown('Your essay has feedback');
   await expectAccessible(phone, 'essay-reviewed');
 });
 

@@ -16,9 +16,12 @@ export async function accessibilityViolations(page: Page): Promise<string[]> {
 }
 
 async function switchTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
-  const before = await page.evaluate(() => getComputedStyle(document.body).background);
   await page.emulateMedia({ colorScheme });
-  await page.waitForFunction((old) => getComputedStyle(document.body).background !== old, before);
+  await page.waitForFunction((dark) => {
+    const [red, , , alpha] = getComputedStyle(document.body).backgroundColor.match(/\d+/g)!;
+    // The app paints the body once it has followed. A plain page does not, and follows at once.
+    return alpha === '0' || Number(red) < 128 === dark;
+  }, colorScheme === 'dark');
 }
 
 /** The same, in the present theme only. */

@@ -137,10 +137,6 @@ export class Phone {
     await this.page.evaluate(report, type);
   }
 
-  setTheme(colorScheme: 'light' | 'dark'): Promise<void> {
-    return this.page.emulateMedia({ colorScheme });
-  }
-
   /** Changes the browser's text size, and reloads, since the app reads it at launch. */
   async setTextScale(textScale: number): Promise<void> {
     this.textScale = textScale;
