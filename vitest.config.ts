@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const serverTests = ['apps/server/{src,test}/**/*.test.ts'];
@@ -5,6 +6,8 @@ const slow = { testTimeout: 60_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // The default leaves a core free, which on two cores means one test at a time.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       { test: { ...slow, name: 'packages', include: ['packages/*/{src,test}/**/*.test.ts'] } },
       { test: { ...slow, name: 'server', include: serverTests, isolate: false } },

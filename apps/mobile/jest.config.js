@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 
 const require = createRequire(import.meta.url);
 const engineRequire = createRequire(require.resolve('@lectern/offline'));
@@ -39,5 +40,7 @@ const project = (platform) => ({
 
 export default {
   projects: [project('ios'), project('android')],
+  // Each platform compiles the app for itself, so two workers pay off even on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
 };
