@@ -1,6 +1,6 @@
-import { useColorScheme } from 'react-native';
 import { useMMKVString } from 'react-native-mmkv';
 import { deviceSettings } from '@/platform/settings';
+import { useSystemScheme } from './system-scheme';
 import type { Scheme } from './themes';
 
 export type ThemeChoice = Scheme | 'system';
@@ -12,7 +12,7 @@ export function useThemeChoice(): {
   choose: (choice: ThemeChoice) => void;
 } {
   const [stored, choose] = useMMKVString('theme', deviceSettings);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystemScheme();
   const choice = stored === 'light' || stored === 'dark' ? stored : 'system';
   return { choice, scheme: choice === 'system' ? system : choice, choose };
 }
