@@ -27,6 +27,12 @@
         display: flex !important;
         visibility: hidden;
       }
+      [data-pressable] {
+        touch-action: manipulation;
+      }
+      [data-pressable]:active {
+        opacity: 0.65;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;
