@@ -1,35 +1,26 @@
-import { router, usePathname } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { observer } from 'mobx-react-lite';
 import { memo, type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, makeStyles, radius, size, space, Text, Touchable } from '@/ui';
 import { useEngine } from '../contexts';
-import { type Tab, TABS } from './tabs';
-import { useTabsAhead } from './use-tabs-ahead';
+import { type Tab, TABS } from './tab-list';
 
-export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactElement {
-  const { state, descriptors, insets } = props;
+interface TabBarProps {
+  /** The name of the tab on screen. */
+  shown: string | undefined;
+  onOpen: (tab: Tab) => void;
+}
+
+export const TabBar = observer(function TabBar({ shown, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
-  const pathname = usePathname();
-  const current = state.routes[state.index];
+  const insets = useSafeAreaInsets();
   const { dueCount } = useEngine().review;
-  useTabsAhead(props, pathname === '/');
-
-  function open(tab: Tab): void {
-    const route = state.routes.find(({ name }) => name === tab.name);
-    if (!route || !current) return;
-    // The router's queue would hold the switch back by a frame.
-    const action = { type: 'NAVIGATE', payload: { name: route.name, params: route.params } };
-    if (route !== current) descriptors[current.key]?.navigation.dispatchSync(action);
-    // A second tap leads to the tab's first screen, even when a link skipped over it.
-    else if (pathname !== tab.href) router.dismissTo(tab.href);
-  }
 
   // The router draws the bar again at every navigation, and its buttons need not follow.
-  const latestOpen = useRef(open);
-  useLayoutEffect(() => void (latestOpen.current = open));
-  const onOpen = useCallback((tab: Tab) => latestOpen.current(tab), []);
+  const latestOpen = useRef(onOpen);
+  useLayoutEffect(() => void (latestOpen.current = onOpen));
+  const open = useCallback((tab: Tab) => latestOpen.current(tab), []);
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -38,9 +29,9 @@ export const TabBar = observer(function TabBar(props: BottomTabBarProps): ReactE
           <TabButton
             key={tab.name}
             tab={tab}
-            selected={tab.name === current?.name}
+            selected={tab.name === shown}
             badge={tab.name === 'review' ? badgeOf(dueCount) : null}
-            onOpen={onOpen}
+            onOpen={open}
           />
         ))}
       </View>

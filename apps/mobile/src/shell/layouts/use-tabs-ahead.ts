@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
-import { TABS } from './tabs';
+import { TABS } from './tab-list';
 
 /** Long enough for the screen before to be drawn, and shorter than a student takes to read Home. */
 const PAUSE_MS = 150;
 
-/** While Home is on screen, draws the daily tabs one by one, so that a tap only has to show them. */
-export function useTabsAhead({ state, descriptors }: BottomTabBarProps, atHome: boolean): void {
-  // A tab that was never opened is listed with a stand-in, whose own route has no key.
-  const unopened = state.routes.filter(({ key }) => descriptors[key]?.route.key === undefined);
-  const next = TABS.find((tab) => tab.ahead && unopened.some(({ name }) => name === tab.name));
+/** While a tab's first screen is on top, draws the others one by one, ready for a tap. */
+export function useTabsAhead(drawn: readonly { name: string }[], pathname: string): void {
+  const next = TABS.find((tab) => tab.ahead && !drawn.some(({ name }) => name === tab.name));
+  const resting = TABS.some(({ href }) => href === pathname);
   useEffect(() => {
-    if (!next || !atHome) return;
+    if (!next || !resting) return;
     const timer = setTimeout(() => router.prefetch(next.href), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [next, atHome]);
+  }, [next, resting]);
 }
