@@ -1,17 +1,19 @@
 import type { Guess } from './dictionary';
 
-export interface Hit {
-  document: number;
-  /** From 0 to 1: how close the words are, and how important the fields that hold them. */
-  strength: number;
-  /** How many of the words the title holds. */
-  inTitle: number;
-}
+/**
+ * @param strength From 0 to 1: how close the words are, and how important the fields that hold them.
+ * @param inTitle How many of the words the title holds.
+ */
+type Describe<Hit> = (document: number, strength: number, inTitle: number) => Hit;
 
 const weightOf = (field: number): number => (field === 0 ? 1 : 0.25 / field);
 
 /** The documents that hold a guess for every word. Takes time in step with the terms' use. */
-export function documentsWithAll(guessesByWord: Guess[][], documentCount: number): Hit[] {
+export function documentsWithAll<Hit>(
+  guessesByWord: Guess[][],
+  documentCount: number,
+  describe: Describe<Hit>,
+): Hit[] {
   const wordsHeld = new Uint8Array(documentCount);
   const inTitle = new Uint8Array(documentCount);
   const total = new Float32Array(documentCount);
@@ -22,10 +24,11 @@ export function documentsWithAll(guessesByWord: Guess[][], documentCount: number
   for (const [word, guesses] of guessesByWord.entries()) {
     holders = [];
     for (const { entry, closeness } of guesses) {
-      for (let at = 0; at < entry.documents.length; at += 1) {
-        const document = entry.documents[at]!;
+      const { documents, fields } = entry;
+      for (let at = 0; at < documents.length; at += 1) {
+        const document = documents[at]!;
         if (wordsHeld[document] !== word) continue;
-        const field = entry.fields[at]!;
+        const field = fields[at]!;
         const strength = closeness * weightOf(field);
         if (best[document] === 0) holders.push(document);
         if (strength <= best[document]!) continue;
@@ -41,9 +44,7 @@ export function documentsWithAll(guessesByWord: Guess[][], documentCount: number
       best[document] = 0;
     }
   }
-  return holders.map((document) => ({
-    document,
-    strength: total[document]! / guessesByWord.length,
-    inTitle: inTitle[document]!,
-  }));
+  return holders.map((document) =>
+    describe(document, total[document]! / guessesByWord.length, inTitle[document]!),
+  );
 }

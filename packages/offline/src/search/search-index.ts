@@ -97,14 +97,14 @@ export class SearchIndex<Document> {
 
   private match({ words, guesses }: Reading): Match[] {
     const phrase = words.join(' ');
-    return documentsWithAll(guesses, this.titles.length).map((hit) => {
-      const { plain, wordCount } = this.titles[hit.document]!;
-      const titled = hit.inTitle === words.length;
-      const covered = Math.min(hit.inTitle, wordCount) / Math.max(wordCount, words.length);
-      let score = 2 * hit.strength + covered;
+    return documentsWithAll(guesses, this.titles.length, (document, strength, inTitle) => {
+      const { plain, wordCount } = this.titles[document]!;
+      const titled = inTitle === words.length;
+      const covered = Math.min(inTitle, wordCount) / Math.max(wordCount, words.length);
+      let score = 2 * strength + covered;
       if (titled) score += TITLED + (plain.startsWith(phrase) ? 0.5 : 0);
       if (titled && covered === 1) score += WHOLE_TITLE;
-      return { document: hit.document, score, titled };
+      return { document, score, titled };
     });
   }
 

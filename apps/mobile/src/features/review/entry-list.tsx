@@ -11,7 +11,6 @@ import {
   IconButton,
   keyByPlace,
   List,
-  Screen,
   ScreenTitle,
   SearchField,
   SectionTitle,
@@ -118,17 +117,16 @@ export const EntryList = memo(function EntryList(props: {
   );
 
   return (
-    <Screen scroll={false}>
-      <List
-        topmost
-        testID="review-list"
-        data={rows}
-        keyExtractor={keyByPlace}
-        getItemType={typeOf}
-        renderItem={renderRow}
-        header={header}
-        empty={empty}
-      />
-    </Screen>
+    <List
+      topmost
+      testID="review-list"
+      data={rows}
+      firstRows={6}
+      keyExtractor={keyByPlace}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      header={header}
+      empty={empty}
+    />
   );
 });

@@ -1,5 +1,5 @@
 import { type ReviewEntry, type ReviewFilter, reviewFilters } from '@lectern/offline/review';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow, formatCount } from '@/ui';
 
@@ -19,21 +19,35 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ entries, value, onChange }: FilterChipsProps): ReactElement {
-  const countOf = (filter: ReviewFilter): string =>
-    formatCount(entries.filter(reviewFilters[filter]).length);
   return (
     <View role="radiogroup" aria-label="Show">
       <ChipRow>
-        {CHIPS.map(({ filter, label, counted }) => (
-          <Chip
-            key={filter}
-            role="radio"
-            label={counted ? `${label} ${countOf(filter)}` : label}
-            selected={filter === value}
-            onPress={() => onChange(filter)}
+        {CHIPS.map((chip) => (
+          <FilterChip
+            key={chip.filter}
+            {...chip}
+            {...{ entries, onChange }}
+            selected={chip.filter === value}
           />
         ))}
       </ChipRow>
     </View>
   );
 }
+
+type FilterChipProps = (typeof CHIPS)[number] &
+  Omit<FilterChipsProps, 'value'> & { selected: boolean };
+
+const FilterChip = memo(function FilterChip(props: FilterChipProps): ReactElement {
+  const { filter, label, counted, entries, selected, onChange } = props;
+  return (
+    <Chip
+      role="radio"
+      label={
+        counted ? `${label} ${formatCount(entries.filter(reviewFilters[filter]).length)}` : label
+      }
+      selected={selected}
+      onPress={() => onChange(filter)}
+    />
+  );
+});

@@ -29,5 +29,9 @@ const Contents = observer(function Contents(props: {
   if (!course.outline) return titled(<CoursePending />);
   if (review.items.length === 0) return titled(<EmptyList />);
   if (!review.ready) return titled(<StateView kind="loading" />);
-  return <EntryList onOptions={props.onOptions} />;
+  return (
+    <Screen scroll={false}>
+      <EntryList onOptions={props.onOptions} />
+    </Screen>
+  );
 });

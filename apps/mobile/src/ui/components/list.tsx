@@ -1,11 +1,21 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
+import {
+  createContext,
+  use,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAfterPaint } from '../after-paint';
 import { space } from '../theme/tokens';
 
+const FIRST_ROWS = 7;
 const DRAW_AHEAD = 250;
-const NO_ROWS = { data: [], renderItem: null };
 
 export type ListHandle<Item> = FlashListRef<Item>;
 
@@ -35,40 +45,55 @@ export const keyByPlace = (_: unknown, place: number): string => String(place);
 
 /**
  * A list that mounts only its first rows and those in view. FlashList measures and redraws several
- * times before it shows a row, so the first rows are laid out with the header, in one pass.
+ * times before it shows a row, so the header and the first rows are laid out plainly, in one pass,
+ * and FlashList follows a frame later with the rest.
  */
 export function List<Item>(props: ListProps<Item>): ReactElement {
-  const { data, renderItem, header, empty, topmost, firstRows = 7, ...rest } = props;
-  const later = useMemo(
-    (): Pick<FlashListProps<Item>, 'data' | 'renderItem'> => ({
-      data: data.slice(firstRows),
-      renderItem: ({ item }) => <Row item={item} render={renderItem} />,
-    }),
-    [data, firstRows, renderItem],
-  );
-  const laterShown = useAfterPaint(later, NO_ROWS);
-  const [scrolled, setScrolled] = useState<object | null>(null);
+  const { data, renderItem, header, empty, topmost, firstRows = FIRST_ROWS } = props;
+  const whole = useMemo(() => <Scroller {...props} />, [props]);
+  const scroller = useAfterPaint(whole, <Scroller {...props} data={[]} />);
   const top = (
     <>
       {Boolean(header) && <View style={[styles.header, topmost && styles.topmost]}>{header}</View>}
       {data.slice(0, firstRows).map((item, place) => (
         <Row key={props.keyExtractor(item, place)} item={item} render={renderItem} />
       ))}
+      {data.length === 0 && empty}
     </>
   );
+  return <TopContext value={top}>{scroller}</TopContext>;
+}
+
+const TopContext = createContext<ReactNode>(null);
+
+function Top(): ReactNode {
+  return use(TopContext);
+}
+
+function Scroller<Item>(props: ListProps<Item>): ReactElement {
+  const { data, renderItem, firstRows = FIRST_ROWS, ref, testID, keyboardDismissMode } = props;
+  const laterRows = useMemo(() => data.slice(firstRows), [data, firstRows]);
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <Row item={item} render={renderItem} />,
+    [renderItem],
+  );
+  const [scrolledRows, setScrolledRows] = useState<Item[] | null>(null);
   return (
     <FlashList
-      keyboardShouldPersistTaps="handled"
+      {...{ ref, testID, keyboardDismissMode }}
+      data={laterRows}
+      renderItem={renderRow}
+      keyExtractor={props.keyExtractor}
+      getItemType={props.getItemType}
+      // A new element at each render makes FlashList measure it again.
+      ListHeaderComponent={<Top />}
+      // Until a scroll, FlashList already draws a screenful beyond the first rows.
+      drawDistance={scrolledRows === laterRows ? DRAW_AHEAD : 0}
+      onScroll={() => setScrolledRows(laterRows)}
       // It would hold on to a row when a search or filter replaces the rows around it.
       maintainVisibleContentPosition={FREE_POSITION}
-      // Until a scroll, FlashList already draws a screenful beyond the first rows.
-      drawDistance={scrolled === laterShown ? DRAW_AHEAD : 0}
-      onScroll={() => setScrolled(laterShown)}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={top}
-      ListEmptyComponent={data.length === 0 ? empty : null}
-      {...rest}
-      {...laterShown}
     />
   );
 }

@@ -1,10 +1,18 @@
 import { type Filters, isFiltered } from '@lectern/offline/catalogue';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shareLink } from '@/platform/share-link';
 import { useEngine } from '@/shell';
-import { IconButton, Screen, SearchField, showToast, space, useAfterPaint } from '@/ui';
+import {
+  IconButton,
+  Screen,
+  ScreenTitle,
+  SearchField,
+  showToast,
+  space,
+  useAfterPaint,
+} from '@/ui';
 import { queryStringOf } from '../filter-link';
 import { NotReached } from '../not-reached';
 import { useRefresh } from '../use-refresh';
@@ -18,24 +26,23 @@ function share(filters: Filters): void {
   );
 }
 
-export const CatalogueScreen = observer(function CatalogueScreen(): ReactElement {
+export function CatalogueScreen(): ReactElement {
+  return (
+    <Screen scroll={false}>
+      <Browser />
+    </Screen>
+  );
+}
+
+const Browser = observer(function Browser(): ReactElement {
   const { catalogue } = useEngine();
   const state = useFilters();
   const { filters, change } = state;
   useRefresh(catalogue);
-
-  const shareButton = useAfterPaint(isFiltered(filters)) && (
-    <IconButton
-      icon="share-outline"
-      label="Share this view"
-      tone="brand"
-      onPress={() => share(filters)}
-      style={styles.share}
-    />
-  );
   return (
-    <Screen scroll={false} title="Catalogue" actions={shareButton}>
-      <View style={styles.search}>
+    <>
+      <View style={styles.top}>
+        <Title filters={useAfterPaint(filters)} />
         <SearchField
           placeholder="Search courses and disciplines"
           value={filters.query}
@@ -51,12 +58,25 @@ export const CatalogueScreen = observer(function CatalogueScreen(): ReactElement
           onRetry={() => void catalogue.refresh()}
         />
       )}
-    </Screen>
+    </>
   );
 });
 
+const Title = memo(function Title({ filters }: { filters: Filters }): ReactElement {
+  const shareButton = isFiltered(filters) && (
+    <IconButton
+      icon="share-outline"
+      label="Share this view"
+      tone="brand"
+      onPress={() => share(filters)}
+      style={styles.share}
+    />
+  );
+  return <ScreenTitle title="Catalogue" actions={shareButton} />;
+});
+
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  top: { gap: space.sm, padding: space.lg, paddingTop: space.xxl, paddingBottom: space.md },
   // It is taller than the title, and must not push the field down when it appears.
   share: { marginVertical: -space.sm },
 });
