@@ -27,10 +27,8 @@ function paintedAt(text: string): Promise<number> {
     const check = (): void => {
       if (performance.now() > giveUpAt) return reject(new Error(`"${text}" never appeared.`));
       if (!isShown()) return void requestAnimationFrame(check);
-      // A message posted from an animation frame arrives once that frame is painted.
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => resolve(performance.now());
-      port2.postMessage(null);
+      // Posted from an animation frame, it runs once that is painted, ahead of the app's own tasks.
+      resolve(scheduler.postTask(() => performance.now(), { priority: 'user-blocking' }));
     };
     requestAnimationFrame(check);
   });
