@@ -162,7 +162,7 @@ test.each(LOOKS)('the screens are accessible and nothing is clipped: $name', asy
   const { server, student } = await studyingStudent();
   const phone = await testPhone(server, look);
   async function check(name: string, landmark: string) {
-    await phone.shown(landmark).waitFor();
+    await phone.shown(landmark);
     await expectAccessible(phone, `${name}-${look.name}`);
   }
 
