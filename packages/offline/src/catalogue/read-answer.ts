@@ -8,7 +8,7 @@ export interface ListedCourse extends CatalogueCourse {
 
 const OPENING = '{"courses":[';
 const CLOSING = ']}';
-const PIECE_CHARACTERS = 32_000;
+const PIECE_CHARACTERS = 8_000;
 
 /** The answer as several small answers, or whole if it is not laid out as the server writes it. */
 function* piecesOf(text: string): Generator<string> {
