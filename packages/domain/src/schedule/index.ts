@@ -1,2 +1,2 @@
 export { localDayOf, startOfLocalDay, type LocalDay } from './local-day';
-export { dueDayOf, isReviewed, memoryAfter, type Memory } from './schedule';
+export { dueDayOf, isReviewed, memoryAfter } from './schedule';

@@ -9,4 +9,3 @@ export {
 export { Catalogue } from './catalogue';
 export type { Listing } from './listing';
 export type { ListedCourse } from './read-answer';
-export type { Syllabus } from './syllabus';

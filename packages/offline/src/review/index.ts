@@ -1,4 +1,4 @@
-export type { ReviewEntry, ReviewSubject } from './review-entry';
+export type { ReviewEntry } from './review-entry';
 export { groupByDiscipline, reviewFilters, type ReviewFilter } from './review-filters';
 export { ReviewList } from './review-list';
 export type { ReviewRef } from './review-records';

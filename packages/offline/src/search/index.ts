@@ -1,4 +1,4 @@
-export { excerptOf, markRanges, NO_MARKS, unmatchedIn, type MarkRange, type Marks } from './marks';
-export { SearchIndex, type FieldsOf, type SearchOrder, type SearchResult } from './search-index';
+export { excerptOf, markRanges, NO_MARKS, unmatchedIn, type Marks } from './marks';
+export { SearchIndex, type FieldsOf, type SearchResult } from './search-index';
 export { AbandonedError, forEachInSlices, nextSlice, sortInSlices } from './slices';
 export { plainText } from './words';

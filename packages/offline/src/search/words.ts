@@ -1,7 +1,7 @@
 import { LOOKALIKES } from './lookalikes';
 
 /** `sign` is punctuation or a symbol; `glyph` is a character of a script written without spaces. */
-export type WordKind = 'letters' | 'glyph' | 'sign';
+type WordKind = 'letters' | 'glyph' | 'sign';
 
 export interface Word {
   /** In small letters and without accents. */

@@ -1,2 +1,2 @@
 export { Marked } from './marked';
-export { useSearch, type Found, type Searchable } from './use-search';
+export { useSearch, type Searchable } from './use-search';

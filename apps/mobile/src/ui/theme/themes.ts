@@ -35,7 +35,7 @@ const lightColors = {
   toastAction: '#6EE7B7',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 
 export interface Theme {
   scheme: Scheme;
