@@ -60,7 +60,7 @@ test('acceptance check 6: with too little space, Download says so and queues not
 
   await button('Download Trees, 30 MB').click();
   // The database may still be growing.
-  await shown(/^Not enough space\. This needs 36 MB free, and 3[0-3] MB is available/);
+  await shown(/^Not enough space\. This needs 36\sMB free, and 3[0-3]\sMB is available/);
   await phone.screenshot('downloads-no-space');
   await phone.open('/downloads');
   await shown('No downloads yet');
@@ -77,7 +77,7 @@ test('a download goes on from the saved byte after a pause and after a kill', as
   await shown(/Paused at [2-4]\d%/);
 
   await phone.relaunch('/downloads');
-  await shown(/[2-4]\d% of 30 MB · Paused/);
+  await shown(/[2-4]\d% of 30\sMB · Paused/);
   link.holdAtBytes = 24 * MB;
   await button('Resume Trees').click();
   await eventually(() => link.videoBytes).toBeGreaterThanOrEqual(24 * MB);

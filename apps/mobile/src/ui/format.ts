@@ -6,6 +6,10 @@ const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 't
 
 type Moment = string | number | Date;
 
+/** Keeps a number and its unit on one line. */
+const unbroken = (amount: number | string, unit: string | undefined): string =>
+  `${amount}\u00A0${unit}`;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** `4:12`, or `1:04:12` from an hour on. */
@@ -19,17 +23,17 @@ export function formatClock(seconds: number): string {
 /** `12 min`, `2 h` or `1 h 5 min`. Anything shorter than a minute is `1 min`. */
 export function formatMinutes(seconds: number): string {
   const total = seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0;
-  if (total < 60) return `${total} min`;
-  const hours = `${formatCount(Math.floor(total / 60))} h`;
-  return total % 60 === 0 ? hours : `${hours} ${total % 60} min`;
+  if (total < 60) return unbroken(total, 'min');
+  const hours = unbroken(formatCount(Math.floor(total / 60)), 'h');
+  return total % 60 === 0 ? hours : `${hours} ${unbroken(total % 60, 'min')}`;
 }
 
 /** `820 KB`, `4.2 MB`, `148 MB` or `1.3 GB`, in the decimal units of a phone's storage screen. */
 export function formatBytes(bytes: number): string {
-  if (bytes <= 0) return '0 MB';
-  if (bytes < 999_500) return `${Math.max(1, Math.round(bytes / 1e3))} KB`;
+  if (bytes <= 0) return unbroken(0, 'MB');
+  if (bytes < 999_500) return unbroken(Math.max(1, Math.round(bytes / 1e3)), 'KB');
   const [amount, unit] = bytes < 999_500_000 ? [bytes / 1e6, 'MB'] : [bytes / 1e9, 'GB'];
-  return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${unit}`;
+  return unbroken(Number(amount.toFixed(amount < 10 ? 1 : 0)), unit);
 }
 
 /** A whole number, as `5,012`. */
@@ -47,7 +51,7 @@ export function plural(count: number, one: string, many?: string): string {
 export function formatDate(moment: Moment, now: Moment = Date.now()): string {
   const date = new Date(moment);
   const year = date.getFullYear() === new Date(now).getFullYear() ? '' : ` ${date.getFullYear()}`;
-  return `${date.getDate()} ${MONTHS[date.getMonth()]}${year}`;
+  return unbroken(date.getDate(), MONTHS[date.getMonth()]) + year;
 }
 
 /** `yesterday`, `today`, `tomorrow` or the date, by the phone's calendar. */

@@ -10,23 +10,23 @@ test('clocks and durations round the way a student reads them', () => {
     '0:00',
   ]);
   expect([0, 20, 600, 3590, 3900].map(formatMinutes)).toEqual([
-    '0 min',
-    '1 min',
-    '10 min',
-    '1 h',
-    '1 h 5 min',
+    '0\u00A0min',
+    '1\u00A0min',
+    '10\u00A0min',
+    '1\u00A0h',
+    '1\u00A0h 5\u00A0min',
   ]);
 });
 
 test('a size never reads as 1000 of the smaller unit', () => {
   expect([0, 1, 999_499, 999_500, 4_240_000, 148e6, 999_600_000].map(formatBytes)).toEqual([
-    '0 MB',
-    '1 KB',
-    '999 KB',
-    '1 MB',
-    '4.2 MB',
-    '148 MB',
-    '1 GB',
+    '0\u00A0MB',
+    '1\u00A0KB',
+    '999\u00A0KB',
+    '1\u00A0MB',
+    '4.2\u00A0MB',
+    '148\u00A0MB',
+    '1\u00A0GB',
   ]);
 });
 
@@ -41,8 +41,8 @@ test('plurals and days', () => {
   expect(days.map((day) => formatDay(day, now))).toEqual([
     'yesterday',
     'today',
-    '5 Feb',
-    '5 Feb 2026',
+    '5\u00A0Feb',
+    '5\u00A0Feb 2026',
   ]);
 });
 
