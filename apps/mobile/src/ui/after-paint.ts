@@ -14,8 +14,8 @@ export function afterPaint(work: () => void): () => void {
  * The value as it was at the last paint, for the part of a screen that can wait a frame.
  * `useDeferredValue` does not wait for the paint, and FlashList is not safe in its transitions.
  */
-export function useAfterPaint<Value>(value: Value, atFirst: Value = value): Value {
-  const [painted, setPainted] = useState(() => atFirst);
+export function useAfterPaint<Value>(value: Value): Value {
+  const [painted, setPainted] = useState(() => value);
   useEffect(() => afterPaint(() => setPainted(() => value)), [value]);
   return painted;
 }

@@ -25,4 +25,4 @@ export function TabScene({ shown, focused, children }: TabSceneProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ hidden: { opacity: 0, zIndex: -1 } });
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });

@@ -22,6 +22,11 @@ function TabsView({ state, descriptors, actions }: NavigatorContentProps<object>
   const insets = useSafeAreaInsets();
   // The tab bar already clears the home bar, so a tab's screen must not clear it again.
   const aboveBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  // Kept between the router's changes, so that a tap redraws no tab's screens.
+  const scenes = useMemo(
+    () => state.routes.map(({ key, name }) => ({ key, name, screens: descriptors[key]?.render() })),
+    [state.routes, descriptors],
+  );
   const focused = state.routes[state.index]?.name;
   const [tapped, setTapped] = useState<string | null>(null);
   const shown = tapped ?? focused;
@@ -50,9 +55,9 @@ function TabsView({ state, descriptors, actions }: NavigatorContentProps<object>
     <View style={styles.fill}>
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={aboveBar}>
-          {state.routes.map(({ key, name }) => (
+          {scenes.map(({ key, name, screens }) => (
             <TabScene key={key} shown={name === shown} focused={name === focused}>
-              {descriptors[key]?.render()}
+              {screens}
             </TabScene>
           ))}
         </SafeAreaInsetsContext>

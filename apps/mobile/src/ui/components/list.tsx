@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
 import {
   createContext,
   use,
@@ -50,8 +51,12 @@ export const keyByPlace = (_: unknown, place: number): string => String(place);
  */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { data, renderItem, header, empty, topmost, firstRows = FIRST_ROWS } = props;
-  const whole = useMemo(() => <Scroller {...props} />, [props]);
-  const scroller = useAfterPaint(whole, <Scroller {...props} data={[]} />);
+  // A tab that is drawn ahead needs no more than its first rows.
+  const [seen, setSeen] = useState(false);
+  useFocusEffect(useCallback(() => setSeen(true), []));
+  const scroller = useAfterPaint(
+    useMemo(() => <Scroller {...props} data={seen ? props.data : []} />, [props, seen]),
+  );
   const top = (
     <>
       {Boolean(header) && <View style={[styles.header, topmost && styles.topmost]}>{header}</View>}
