@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import type { Locator, Page } from 'playwright-core';
+import type { Locator } from 'playwright-core';
 import type { Phone } from './phone';
 
 /** Slows the page's main thread to about that of a mid-range phone. A `kill` undoes it. */
@@ -8,7 +8,7 @@ export async function slowCpu(phone: Phone, rate = 4): Promise<void> {
 }
 
 /** Runs in the page: gives the page's time once a frame that shows `text` has been painted. */
-function paintedAt(text: string): Promise<number> {
+function paintedAt(text: string, startEvent?: string): Promise<number> {
   const isShown = (): boolean => {
     const texts = document.createTreeWalker(document, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
@@ -30,12 +30,15 @@ function paintedAt(text: string): Promise<number> {
       // Posted from an animation frame, it runs once that is painted, ahead of the app's own tasks.
       resolve(scheduler.postTask(() => performance.now(), { priority: 'user-blocking' }));
     };
-    requestAnimationFrame(check);
+    const start = (): void => void requestAnimationFrame(check);
+    // Looking at every frame before the tap would hold the tap itself up.
+    if (startEvent) addEventListener(startEvent, start, { capture: true, once: true });
+    else start();
   });
 }
 
-const watchFor = (text: string): string =>
-  `void (globalThis.painted = (${paintedAt.toString()})(${JSON.stringify(text)}))`;
+const watchFor = (...what: Parameters<typeof paintedAt>): string =>
+  `void (globalThis.painted = (${paintedAt.toString()})(...${JSON.stringify(what)}))`;
 
 /** How long a finger rests on the glass in an ordinary tap. */
 const FINGER_DOWN_MS = 70;
@@ -44,8 +47,7 @@ const FINGER_DOWN_MS = 70;
  * Taps as a finger does. A locator's own tap lifts at once and runs checks in the page, and both
  * would be timed as the app's work.
  */
-export async function touch({ cdp }: Phone, target: Locator): Promise<void> {
-  await target.scrollIntoViewIfNeeded();
+async function touch({ cdp }: Phone, target: Locator): Promise<void> {
   const box = await target.boundingBox();
   if (!box) throw new Error(`${String(target)} is not on the screen.`);
   const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
@@ -55,22 +57,18 @@ export async function touch({ cdp }: Phone, target: Locator): Promise<void> {
 }
 
 /**
- * The milliseconds from the last tap or key of `act` until a frame is painted that shows `text`,
- * which must not be visible before. The page times itself, so the driver's delays do not count.
+ * The milliseconds from a finger leaving `target` until a frame is painted that shows `text`, which
+ * must not be visible before. The page times itself, so the driver's delays do not count.
  */
-export async function msToPaint(
-  page: Page,
-  text: string,
-  act: () => Promise<unknown>,
-): Promise<number> {
+export async function msToPaint(phone: Phone, target: Locator, text: string): Promise<number> {
+  const { page } = phone;
+  await target.scrollIntoViewIfNeeded();
   await page.evaluate(() => {
-    if ('inputAt' in globalThis) return;
-    Object.assign(globalThis, { inputAt: Number.NaN });
     const note = (event: Event) => Object.assign(globalThis, { inputAt: event.timeStamp });
-    for (const type of ['pointerup', 'keydown', 'beforeinput']) addEventListener(type, note, true);
+    addEventListener('pointerup', note, { capture: true, once: true });
   });
-  await page.evaluate(watchFor(text));
-  await act();
+  await page.evaluate(watchFor(text, 'pointerup'));
+  await touch(phone, target);
   return page.evaluate('painted.then((at) => at - inputAt)');
 }
 
