@@ -24,20 +24,21 @@ test('a second tab says so, and opens once the first has closed', async () => {
 
 test('a screen that throws says so, and can be tried again', async () => {
   const phone = await signedIn(1);
-  // Profile trims the name to find its initials.
-  const mend = await phone.page.evaluateHandle((message) => {
+  // Profile trims the name to find its initials, and is drawn soon after a launch.
+  await phone.context.addInitScript((message) => {
     const { trim } = String.prototype;
     String.prototype.trim = function () {
       if (String(this) === 'Ana Souza') throw new Error(message);
       return trim.call(this);
     };
-    return () => void (String.prototype.trim = trim);
+    Object.assign(globalThis, { mend: () => void (String.prototype.trim = trim) });
   }, PLANTED_FAULT);
+  await phone.open();
   await phone.openTab('Profile');
   await phone.shown('Something went wrong');
   await expectAccessible(phone, 'fault-crash');
 
-  await mend.evaluate((run) => run());
+  await phone.page.evaluate('mend()');
   await phone.button('Try again').click();
   await phone.shown('Ana Souza');
 });
