@@ -2,11 +2,11 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useFocusEffect } from 'expo-router';
 import {
   createContext,
-  use,
   memo,
   type ReactElement,
   type ReactNode,
   type Ref,
+  use,
   useCallback,
   useMemo,
   useState,
@@ -16,7 +16,7 @@ import { useAfterPaint } from '../after-paint';
 import { space } from '../theme/tokens';
 
 const FIRST_ROWS = 7;
-const DRAW_AHEAD = 250;
+const DRAW_AHEAD = 150;
 
 export type ListHandle<Item> = FlashListRef<Item>;
 
@@ -82,7 +82,6 @@ function Scroller<Item>(props: ListProps<Item>): ReactElement {
     ({ item }: { item: Item }) => <Row item={item} render={renderItem} />,
     [renderItem],
   );
-  const [scrolledRows, setScrolledRows] = useState<Item[] | null>(null);
   return (
     <FlashList
       {...{ ref, testID, keyboardDismissMode }}
@@ -92,9 +91,8 @@ function Scroller<Item>(props: ListProps<Item>): ReactElement {
       getItemType={props.getItemType}
       // A new element at each render makes FlashList measure it again.
       ListHeaderComponent={<Top />}
-      // Until a scroll, FlashList already draws a screenful beyond the first rows.
-      drawDistance={scrolledRows === laterRows ? DRAW_AHEAD : 0}
-      onScroll={() => setScrolledRows(laterRows)}
+      // Constant, so that scrolling only recycles rows and mounts none.
+      drawDistance={DRAW_AHEAD}
       // It would hold on to a row when a search or filter replaces the rows around it.
       maintainVisibleContentPosition={FREE_POSITION}
       keyboardShouldPersistTaps="handled"
