@@ -78,7 +78,7 @@ test('the theme is remembered, and a deletion request is confirmed only once rec
   const ground = () => page.evaluate(() => getComputedStyle(document.body).backgroundColor);
   const light = await ground();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await page.reload();
+  await phone.open('/profile');
   await page.getByRole('radio', { name: 'Dark', checked: true }).waitFor();
   await eventually(ground).not.toBe(light);
 
