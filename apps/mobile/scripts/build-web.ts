@@ -13,6 +13,7 @@ const { warnings } = await generateSW({
   // Packages' assets are exported under a dot folder, which `**` skips.
   globPatterns: ['**/*', 'assets/**/.pnpm/**/*'],
   globIgnores: ['metadata.json'],
+  // Chromium compiles a script ahead only when it is cached under its own address.
   dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   swDest: `${OUTPUT}/service-worker.js`,

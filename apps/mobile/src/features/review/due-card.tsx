@@ -11,7 +11,7 @@ export const DueCard = observer(function DueCard(props: { entries: ReviewEntry[]
   const { entries } = props;
   const { account, review } = useEngine();
   const due = entries.filter((entry) => entry.due);
-  const startable = account.enrolled ? due.length : 0;
+  const startable = account.enrolled && due.length > 0;
   return (
     <Card style={{ padding: space.xl }}>
       <View>
@@ -22,8 +22,8 @@ export const DueCard = observer(function DueCard(props: { entries: ReviewEntry[]
           {due.length > 0 ? describeMix(due) : describeUpcoming(entries, review.today)}
         </Text>
       </View>
-      {startable > 0 && <Button label="Start review" onPress={startRound} />}
-      {startable > ROUND_SIZE && (
+      {startable && <Button label="Start review" onPress={startRound} />}
+      {startable && due.length > ROUND_SIZE && (
         <Text variant="caption" tone="muted">
           {`A round takes only the ${ROUND_SIZE} that have waited longest. The rest will keep.`}
         </Text>
