@@ -18,6 +18,10 @@ const contents = {
   web: 'apps/mobile/dist/web',
   deploy: 'deploy',
   'README.md': 'docs/operating.md',
+  // The libraries inside the server's bundle.
+  'licences/kysely': 'apps/server/node_modules/kysely/LICENSE',
+  'licences/uuid': 'packages/domain/node_modules/uuid/LICENSE.md',
+  'licences/zod': 'apps/server/node_modules/zod/LICENSE',
 };
 
 function manifestOf(folder: string): Manifest {

@@ -1,6 +1,7 @@
 import { defineConfig } from 'tsup';
 
-// `dependencies` stay outside the bundle; @lectern/domain, a development dependency, goes in.
+// `dependencies` stay outside the bundle and `devDependencies` go in. Kysely and zod are among
+// those because Node takes longer to load their hundreds of files than most commands take to run.
 export default defineConfig({
   entry: ['src/main.ts', 'src/admin.ts'],
   format: 'esm',

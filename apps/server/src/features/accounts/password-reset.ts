@@ -3,8 +3,8 @@ import type { College } from '../../college';
 import { locking, type Db } from '../../database';
 import { sha256 } from '../../digest';
 import { ApiError } from '../../http/errors';
+import { sendMail } from '../../mail';
 import { writeForStudent } from '../records';
-import { sendMail } from './mail';
 import { RESET_PAGE_PATH } from './reset-page';
 import { newToken } from './sessions';
 

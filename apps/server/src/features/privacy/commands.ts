@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type { AdminContext } from '../../admin/context';
 import { printable } from '../../admin/printable';
-import { deleteMailTo } from '../accounts';
+import { deleteMailTo } from '../../mail';
 import { requireStudentId } from '../enrolment';
 import { photoFolder } from '../essays';
 import { writeForStudent } from '../records';

@@ -3,8 +3,8 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SECOND, toTime } from '@lectern/domain';
 import type { SendMailOptions } from 'nodemailer';
-import type { College } from '../../college';
-import { namesIn, writeDurably } from '../../durable-files';
+import type { College } from './college';
+import { namesIn, writeDurably } from './durable-files';
 
 const SMTP_WAIT_MS = 20 * SECOND;
 
