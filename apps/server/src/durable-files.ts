@@ -58,11 +58,16 @@ export async function namesIn(folder: string): Promise<string[]> {
   }
 }
 
-/** Deletes what killed writers left behind, judging them dead if silent since `beforeMs`. */
-export async function deletePartials(folder: string, beforeMs: number): Promise<void> {
+/** Deletes the folder's files that were last written before `beforeMs`. */
+export async function deleteOlder(folder: string, beforeMs: number, suffix = ''): Promise<void> {
   for (const name of await namesIn(folder)) {
-    if (!name.endsWith(PARTIAL)) continue;
+    if (!name.endsWith(suffix)) continue;
     const file = await stat(join(folder, name)).catch(() => undefined);
     if (file && file.mtimeMs < beforeMs) await rm(join(folder, name), { force: true });
   }
+}
+
+/** Deletes what killed writers left behind, judging them dead if silent since `beforeMs`. */
+export function deletePartials(folder: string, beforeMs: number): Promise<void> {
+  return deleteOlder(folder, beforeMs, PARTIAL);
 }

@@ -5,6 +5,12 @@ export interface Place {
   line?: number | undefined;
 }
 
+/** Something to tell about a line of the file being read. */
+export interface Remark {
+  line: number;
+  message: string;
+}
+
 const SHOWN = 50;
 
 function describe({ file, line }: Place, message: string): string {

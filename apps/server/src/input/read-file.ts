@@ -1,4 +1,5 @@
 import { accessSync, constants, readFileSync, type Stats, statSync } from 'node:fs';
+import { sha256 } from '../digest';
 import { FileProblem } from './findings';
 
 export const MB = 1_000_000;
@@ -32,6 +33,12 @@ export function checkFile(path: string, maxBytes: number): Stats {
     throw new FileProblem(`It is larger than the limit of ${maxBytes / MB} MB.`);
   }
   return stats;
+}
+
+/** Changes whenever the file is written or replaced, even if its date is then set back. */
+export function stampOf(path: string): string {
+  const { ino, size, mtimeNs, ctimeNs } = statSync(path, { bigint: true });
+  return sha256([path, ino, size, mtimeNs, ctimeNs].join('\n'));
 }
 
 export function readBytes(path: string, maxBytes: number): Buffer {

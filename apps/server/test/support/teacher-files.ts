@@ -5,9 +5,12 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
+import type { ReadingCache } from '../../src/features/publishing/reading-cache';
 import { startTestServer } from './test-server';
 
 export const run = promisify(execFile);
+
+export const uncached: ReadingCache = async ({ read }) => read();
 
 /** A folder of these files, removed after the test. */
 export async function folderOf(files: Record<string, string | Uint8Array> = {}) {

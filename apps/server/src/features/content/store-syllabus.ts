@@ -26,7 +26,9 @@ export interface SyllabusPlan {
 
 function planClass(item: PreparedClass, order: number, parent: Tables['disciplines']): ClassPlan {
   const { title, durationSec, video, summaryHtml } = item;
-  const captions = JSON.stringify(item.captions, ['startSec', 'endSec', 'text']);
+  const captions = JSON.stringify(
+    item.captions.map(({ startSec, endSec, text }) => ({ startSec, endSec, text })),
+  );
   const questions = item.questions.map(({ key, stem, options, correctIndex, explanation }) => ({
     key,
     stem,

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { fileOf } from '../../../test/support/teacher-files';
+import { fileOf, uncached } from '../../../test/support/teacher-files';
 import { readCaptions } from './captions';
 
-const read = async (content) => readCaptions(await fileOf('captions.srt', content));
+const read = async (content) => readCaptions(await fileOf('captions.srt', content), uncached);
 
 const CUES = [
   { startSec: 1.5, endSec: 3, text: 'Olá\n世界' },

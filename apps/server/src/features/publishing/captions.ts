@@ -5,6 +5,7 @@ import { FileProblem } from '../../input/findings';
 import { readText } from '../../input/read-file';
 import { quote } from '../../input/text';
 import { publishLimits } from './limits';
+import type { ReadingCache } from './reading-cache';
 
 // Also matches a timing line with a mistyped arrow, so that it is refused and not skipped.
 const TIMING = /^\d+:\S+\s*-->|-->\s*\d+:\d\d[:.]|^\d+:\d\d:[\d.,]+\s*[-–—=]*>\s*\d/;
@@ -64,9 +65,7 @@ function toRegularSrt(lines: string[]): string {
     .join('\n');
 }
 
-/** Reads WebVTT or SRT, whatever the file's extension, into plain-text cues sorted by start. */
-export async function readCaptions(file: string): Promise<Cue[]> {
-  const text = readText(file, publishLimits.captionsBytes);
+async function parseCaptions(text: string): Promise<Cue[]> {
   const lines = text.split('\n').map((line) => line.trim());
   if (!lines.some((line) => TIMING.test(line))) {
     if (/^(WEBVTT|$)/.test(text.trim())) throw new FileProblem('It holds no captions.');
@@ -89,4 +88,10 @@ export async function readCaptions(file: string): Promise<Cue[]> {
 
 function roundToMillisecond(seconds: number): number {
   return Number(seconds.toFixed(3));
+}
+
+/** Reads WebVTT or SRT, whatever the file's extension, into plain-text cues sorted by start. */
+export async function readCaptions(file: string, cached: ReadingCache): Promise<Cue[]> {
+  const text = readText(file, publishLimits.captionsBytes);
+  return cached({ as: 'captions', file, text, read: () => parseCaptions(text) });
 }

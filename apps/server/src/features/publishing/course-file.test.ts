@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { courseYaml, fileOf } from '../../../test/support/teacher-files';
+import { courseYaml, fileOf, uncached } from '../../../test/support/teacher-files';
 import { Findings } from '../../input/findings';
 import { readCourseFile } from './course-file';
 
@@ -28,7 +28,7 @@ disciplines:
 async function read(text) {
   const file = await fileOf('course.yaml', text);
   const findings = new Findings();
-  const result = await findings.attempt({ file }, () => readCourseFile(file, findings));
+  const result = await findings.attempt({ file }, () => readCourseFile(file, findings, uncached));
   findings.stopIfAny('Refused:');
   return { course: result.course, warnings: findings.warnings };
 }

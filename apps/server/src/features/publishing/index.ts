@@ -1,6 +1,8 @@
 import type { Command } from 'commander';
 import type { AdminContext } from '../../admin/context';
 
+export { readingCacheFolder } from './reading-cache';
+
 export function registerPublish(program: Command, admin: AdminContext): void {
   program
     .command('publish')

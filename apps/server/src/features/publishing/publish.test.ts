@@ -1,4 +1,4 @@
-import { symlink, writeFile } from 'node:fs/promises';
+import { rm, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import {
@@ -75,6 +75,28 @@ test('publishing again updates the changed class alone, and keeps progress', asy
   await write('course.yaml', courseYaml(CLASSES));
   await server.admin('publish', folder);
   expect((await api('GET', '/sync')).body.progress).toEqual(progress);
+});
+
+test('publishing again sees an image come, change and go, and repeats every warning', async () => {
+  const { folder, server, write, classes } = await publishedCourse();
+  const publish = () => server.admin('publish', folder);
+  const warnings = async () => (await publish()).match(/^Warning.*/gm);
+  await write('b.html', '<img src="b.svg">');
+  await write(
+    'course.yaml',
+    courseYaml([...CLASSES, { key: 'c', summary: '' }]).replace('Why?', 'Why #not?'),
+  );
+  const first = await warnings();
+  expect(first).toHaveLength(3);
+  expect(await warnings()).toEqual(first);
+
+  for (const drawing of ['<svg id="1"/>', '<svg id="2"/>']) {
+    await write('b.svg', drawing);
+    expect(await publish()).toMatch(/1 changed, 2 unchanged/);
+    expect((await classes())[1].summaryHtml).toContain(btoa(drawing));
+  }
+  await rm(join(folder, 'b.svg'));
+  expect(await warnings()).toEqual(first);
 });
 
 test('faults in any file are all told, and nothing is published', async () => {

@@ -10,6 +10,7 @@ import { count, quote } from '../../input/text';
 import { type PreparedCourse, storeCourses } from '../content';
 import { Catalogue } from './catalogue-file';
 import { type DraftCourse, readCourse } from './read-course';
+import { openReadingCache, type ReadingCache } from './reading-cache';
 import { describeCatalogue, describeCourse } from './report';
 import type { PreparedVideo } from './video/known-videos';
 import { examineVideo, prepareVideo, type VideoJob } from './video/prepare-video';
@@ -33,6 +34,7 @@ function fileOf(path: string): string {
 
 async function readAll(
   paths: string[],
+  cached: ReadingCache,
   { findings, progress }: Run,
 ): Promise<{ drafts: Map<string, DraftCourse>; catalogue: Catalogue }> {
   const drafts = new Map<string, DraftCourse>();
@@ -48,11 +50,13 @@ async function readAll(
       await findings.attempt({ file }, () => catalogue.read(file, findings));
       continue;
     }
-    const draft = await findings.attempt({ file }, () => readCourse(file, findings, onClass));
+    const draft = await findings.attempt({ file }, () =>
+      readCourse(file, findings, cached, onClass),
+    );
     if (!draft) continue;
-    const other = drafts.get(draft.key)?.keyPlace.file;
-    if (other) findings.problem(draft.keyPlace, `${other} also has the key ${quote(draft.key)}.`);
-    else drafts.set(draft.key, draft);
+    const other = drafts.get(draft.key)?.placeOf([]).file;
+    if (!other) drafts.set(draft.key, draft);
+    else findings.problem(draft.placeOf(['key']), `${other} also has the key ${quote(draft.key)}.`);
   }
   return { drafts, catalogue };
 }
@@ -118,8 +122,8 @@ function withVideos(draft: DraftCourse, videos: Map<string, PreparedVideo>): Pre
 export async function publish(admin: AdminContext, paths: string[]): Promise<void> {
   const print = (line: string): void => admin.print(line);
   const run: Run = { findings: new Findings(), print, progress: progressPrinter(print) };
-  const { drafts, catalogue } = await readAll(paths, run);
   const college = await admin.open();
+  const { drafts, catalogue } = await readAll(paths, openReadingCache(college.config.dataDir), run);
   const videos = await prepareVideos(college, [...drafts.values()], run);
 
   const courses = [...drafts.values()].map((draft) => withVideos(draft, videos));

@@ -3,10 +3,11 @@ import { FileProblem, type Findings, type Place } from '../../input/findings';
 import { quote } from '../../input/text';
 import type { PreparedClass } from '../content';
 import { readCaptions } from './captions';
-import { readCourseFile } from './course-file';
+import { type CourseFile, readCourseFile } from './course-file';
 import { CourseFolder } from './course-folder';
 import type { ClassEntry, CourseEntry } from './course-schema';
-import { prepareSummary } from './summary/prepare-summary';
+import type { ReadingCache } from './reading-cache';
+import { readSummary } from './summary/read-summary';
 
 /** A video file, with the name by which messages know it. */
 interface VideoSource {
@@ -18,7 +19,7 @@ type DraftClass = Omit<PreparedClass, 'video' | 'durationSec'> & { source: Video
 
 /** A course with everything read and checked except its videos. */
 export type DraftCourse = Omit<CourseEntry, 'disciplines'> & {
-  keyPlace: Place;
+  placeOf: CourseFile['placeOf'];
   disciplines: { key: string; title: string; classes: DraftClass[] }[];
 };
 
@@ -28,12 +29,13 @@ interface Reading {
   courseFile: string;
   folder: CourseFolder;
   findings: Findings;
+  cached: ReadingCache;
 }
 
 async function readClass(
   entry: ClassEntry,
   placeOf: (field: FileField) => Place,
-  { courseFile, folder, findings }: Reading,
+  { courseFile, folder, findings, cached }: Reading,
 ): Promise<DraftClass | undefined> {
   /** A file that is not there is a fault of course.yaml; what is wrong inside it is its own. */
   async function read<Result>(
@@ -56,11 +58,11 @@ async function readClass(
 
   const source = await read('video', (path, name) => ({ path, name }));
   const summaryHtml = await read('summary', async (path, name) => {
-    const { html, warnings } = await prepareSummary(path, folder);
+    const { html, warnings } = await readSummary(path, folder, cached);
     for (const { line, message } of warnings) findings.warn({ file: name, line }, message);
     return html;
   });
-  const captions = await read('captions', readCaptions);
+  const captions = await read('captions', (path) => readCaptions(path, cached));
   if (entry.summary === undefined || summaryHtml === '') {
     findings.warn(placeOf('summary'), `The class ${quote(entry.title)} has no summary to show.`);
   }
@@ -74,11 +76,12 @@ async function readClass(
 export async function readCourse(
   courseFile: string,
   findings: Findings,
+  cached: ReadingCache,
   onClass: (title: string) => void,
 ): Promise<DraftCourse | undefined> {
-  const file = readCourseFile(courseFile, findings);
+  const file = await readCourseFile(courseFile, findings, cached);
   if (!file) return undefined;
-  const reading = { courseFile, findings, folder: new CourseFolder(dirname(courseFile)) };
+  const reading = { courseFile, findings, cached, folder: new CourseFolder(dirname(courseFile)) };
 
   const disciplines: DraftCourse['disciplines'] = [];
   for (const [disciplineIndex, discipline] of file.course.disciplines.entries()) {
@@ -92,5 +95,5 @@ export async function readCourse(
     }
     disciplines.push({ ...discipline, classes });
   }
-  return { ...file.course, disciplines, keyPlace: file.placeOf(['key']) };
+  return { ...file.course, disciplines, placeOf: file.placeOf };
 }

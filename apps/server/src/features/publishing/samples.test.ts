@@ -8,6 +8,7 @@ import {
   makeVideo,
   probe,
   serverForTest,
+  uncached,
   viewCourse,
 } from '../../../test/support/teacher-files';
 import { sha256 } from '../../digest';
@@ -73,7 +74,7 @@ describe.skipIf(!samples)('real material', () => {
     ['transfer-learning.en.srt', 90],
     ['web-accessibility.es.vtt', 15],
   ])('%s gives its %i cues as plain text', async (name, total) => {
-    const cues = await readCaptions(join(samples, 'captions', name));
+    const cues = await readCaptions(join(samples, 'captions', name), uncached);
     expect(cues).toHaveLength(total);
     expect(cues.filter(({ text }) => /<|-->|\r|\uFEFF/.test(text))).toEqual([]);
   });

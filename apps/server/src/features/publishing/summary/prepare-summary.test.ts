@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { findAll } from 'domutils';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { folderOf } from '../../../../test/support/teacher-files';
+import { folderOf, uncached } from '../../../../test/support/teacher-files';
 import { CourseFolder } from '../course-folder';
-import { prepareSummary } from './prepare-summary';
+import { readSummary } from './read-summary';
 import { sanitise } from './sanitise';
 import { parseHtml } from './tree';
 
@@ -17,7 +17,7 @@ async function prepare(html, files = {}) {
   const root = await folderOf({ 'course/pages/a.html': html, 'private.png': PNG, ...files });
   await symlink(join(root, 'private.png'), join(root, 'course/pages/link.png'));
   const folder = new CourseFolder(join(root, 'course'));
-  return prepareSummary(folder.locate('pages/a.html'), folder);
+  return readSummary(folder.locate('pages/a.html'), folder, uncached);
 }
 
 const htmlOf = async (html, files?) => (await prepare(html, files)).html;

@@ -1,20 +1,18 @@
-import { dirname } from 'node:path';
 import { render } from 'dom-serializer';
-import { FileProblem } from '../../../input/findings';
-import { MB, readBytes, readText } from '../../../input/read-file';
-import type { CourseFolder } from '../course-folder';
+import { FileProblem, type Remark } from '../../../input/findings';
+import { MB } from '../../../input/read-file';
 import { publishLimits } from '../limits';
 import { rewriteForPhones } from './rewrite';
 import { sanitise } from './sanitise';
-import { parseHtml } from './tree';
+import { parseHtml, type SummaryContext } from './tree';
 
 export interface PreparedSummary {
   html: string;
   /** What could not be kept, each told once. */
-  warnings: { line: number; message: string }[];
+  warnings: Remark[];
 }
 
-const { imageBytes, preparedSummaryBytes, summaryBytes } = publishLimits;
+const { preparedSummaryBytes } = publishLimits;
 
 function checkSize(bytes: number): void {
   if (bytes <= preparedSummaryBytes) return;
@@ -33,9 +31,11 @@ function lineFinder(text: string): (offset: number) => number {
   };
 }
 
-/** Turns a teacher's HTML file into safe HTML that needs nothing else to be shown. */
-export async function prepareSummary(file: string, folder: CourseFolder): Promise<PreparedSummary> {
-  const source = readText(file, summaryBytes);
+/** Turns a teacher's HTML into safe HTML that needs nothing else to be shown. */
+export async function prepareSummary(
+  source: string,
+  readImage: SummaryContext['readImage'],
+): Promise<PreparedSummary> {
   const offsets = new Map<string, number>();
   let inlinedBytes = 0;
 
@@ -46,7 +46,7 @@ export async function prepareSummary(file: string, folder: CourseFolder): Promis
     },
     readImage(name) {
       checkSize(inlinedBytes);
-      const bytes = readBytes(folder.locate(name, dirname(file)), imageBytes);
+      const bytes = readImage(name);
       inlinedBytes += bytes.length;
       return bytes;
     },

@@ -3,10 +3,9 @@ import { createReadStream, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { limits } from '@lectern/domain';
 import type { College } from '../../../college';
-import { sha256 } from '../../../digest';
 import { newPartial } from '../../../durable-files';
 import { FileProblem } from '../../../input/findings';
-import { checkFile } from '../../../input/read-file';
+import { checkFile, stampOf } from '../../../input/read-file';
 import { storeVideo, videoFolder } from '../../media';
 import { publishLimits } from '../limits';
 import { type ConversionPlan, convert, FfmpegMissing, planConversion } from './ffmpeg';
@@ -24,12 +23,6 @@ export type VideoJob = { path: string; stamp: string } & (
 type OnProgress = (share: number) => void;
 
 const CHUNK_BYTES = 1024 * 1024;
-
-/** Changes whenever the file is written or replaced, even if its date is then set back. */
-function stampOf(path: string): string {
-  const { ino, size, mtimeNs, ctimeNs } = statSync(path, { bigint: true });
-  return sha256([path, ino, size, mtimeNs, ctimeNs].join('\n'));
-}
 
 async function* readChunks(path: string, onProgress?: OnProgress): AsyncGenerator<Buffer> {
   const { size } = statSync(path);
