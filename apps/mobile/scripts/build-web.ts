@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { HASHED_FILE_NAME } from '@lectern/domain/web-build';
 import { generateSW } from 'workbox-build';
 
 const OUTPUT = 'dist/web';
@@ -14,7 +15,7 @@ const { warnings } = await generateSW({
   globPatterns: ['**/*', 'assets/**/.pnpm/**/*'],
   globIgnores: ['metadata.json'],
   // Chromium compiles a script ahead only when it is cached under its own address.
-  dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
+  dontCacheBustURLsMatching: HASHED_FILE_NAME,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   swDest: `${OUTPUT}/service-worker.js`,
   inlineWorkboxRuntime: true,

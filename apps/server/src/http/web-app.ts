@@ -1,9 +1,7 @@
 import { basename, extname } from 'node:path';
+import { HASHED_FILE_NAME } from '@lectern/domain/web-build';
 import compression from 'compression';
 import express, { Router } from 'express';
-
-/** The web build puts a hash of their content in the names of bundles and assets. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves the web build. An address that is not a file is one of the app's own screens. */
 export function serveWebApp(root: string): Router {
@@ -12,7 +10,7 @@ export function serveWebApp(root: string): Router {
     dotfiles: 'allow',
     redirect: false,
     setHeaders(res, path) {
-      const lasting = HASHED_NAME.test(basename(path));
+      const lasting = HASHED_FILE_NAME.test(basename(path));
       res.setHeader('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });
