@@ -5,6 +5,7 @@ import { HOUR, SECOND } from '@lectern/domain';
 import { createApp } from './app';
 import { Background } from './background';
 import type { College } from './college';
+import type { AccountOptions } from './features/accounts';
 import type { Logger } from './logger';
 import { tidy } from './tidy';
 
@@ -18,12 +19,12 @@ export interface RunningServer {
 
 export async function startServer(
   college: College,
-  { log, rateLimits = true }: { log: Logger; rateLimits?: boolean },
+  { log, limiter }: { log: Logger } & Pick<AccountOptions, 'limiter'>,
 ): Promise<RunningServer> {
   const { host, port } = college.config;
   const background = new Background(log);
   const publicUrl = (): string => college.config.publicUrl ?? url;
-  const app = await createApp(college, log, { background, publicUrl, rateLimits });
+  const app = await createApp(college, log, { background, publicUrl, limiter });
 
   // Longer than nginx keeps an idle connection, so that it never reuses one being closed.
   const server = createServer({ keepAliveTimeout: 65 * SECOND }, app);

@@ -69,7 +69,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   });
   const log = createLogger(config.logLevel, sink);
 
-  let running: RunningServer | undefined = await startServer(college, { log, rateLimits });
+  const limiter = rateLimits ? undefined : () => ({ guards: [], forgive: async () => {} });
+  let running: RunningServer | undefined = await startServer(college, { log, limiter });
   const { url } = running;
   config.port = Number(new URL(url).port);
   let lastCourseKey = '';
@@ -121,7 +122,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
     /** Serves again on the same port. */
     async start(): Promise<void> {
-      running ??= await startServer(college, { log, rateLimits });
+      running ??= await startServer(college, { log, limiter });
     },
 
     async dispose(): Promise<void> {

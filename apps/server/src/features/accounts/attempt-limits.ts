@@ -26,13 +26,11 @@ const keys = {
   pair: (req: Request): string => `${addressOf(req)} ${accountOf(req)}`,
 };
 
-export interface AttemptLimit {
+interface AttemptLimit {
   guards: RequestHandler[];
   /** Takes back the attempt of a request that proved to be the student's own. */
   forgive(req: Request): Promise<void>;
 }
-
-export const noLimit: AttemptLimit = { guards: [], forgive: async () => {} };
 
 export function limitAttempts(college: College, action: keyof typeof PAIR_LIMIT): AttemptLimit {
   const storeOf = (scope: string) => new AttemptStore(college, `${action} ${scope} `, WINDOW_MS);

@@ -1,7 +1,7 @@
 import type { Background } from '../../background';
 import type { College } from '../../college';
 import type { Contract, Handlers } from '../../http/contract';
-import { limitAttempts, noLimit } from './attempt-limits';
+import { limitAttempts } from './attempt-limits';
 import { resetPassword, sendResetLink } from './password-reset';
 import { createAuthenticator, signIn, signOut } from './sessions';
 
@@ -9,17 +9,17 @@ export interface AccountOptions {
   background: Background;
   /** Where students reach this server. Never taken from a request, which could forge it. */
   publicUrl(): string;
-  rateLimits: boolean;
+  limiter?: typeof limitAttempts;
 }
 
 export function accountRoutes(
   college: College,
-  { background, publicUrl, rateLimits }: AccountOptions,
+  { background, publicUrl, limiter = limitAttempts }: AccountOptions,
 ): Omit<Contract, 'handlers'> & {
   handlers: Handlers<'login' | 'logout' | 'forgotPassword' | 'resetPassword'>;
 } {
-  const logins = rateLimits ? limitAttempts(college, 'login') : noLimit;
-  const forgotten = rateLimits ? limitAttempts(college, 'forgot') : noLimit;
+  const logins = limiter(college, 'login');
+  const forgotten = limiter(college, 'forgot');
   return {
     authenticate: createAuthenticator(college, background),
     guards: { login: logins.guards, forgotPassword: forgotten.guards },
