@@ -4,6 +4,9 @@ import { dirname, join } from 'node:path';
 
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
+/** A copy mostly waits for the disk to flush, and those that wait together share a commit. */
+export const COPIES_AT_ONCE = 8;
+
 const PARTIAL = '.partial';
 
 /** Waits until a file, or a folder's list of names, is on the disk. */

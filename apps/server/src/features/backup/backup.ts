@@ -2,9 +2,10 @@ import { constants } from 'node:fs';
 import { copyFile, readdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import pMap, { pMapSkip } from 'p-map';
 import { AdminError } from '../../admin/error';
 import { SQLITE_FILE, type Tables } from '../../database';
-import { flushToDisk, makeFolder, namesIn } from '../../durable-files';
+import { COPIES_AT_ONCE, flushToDisk, makeFolder, namesIn } from '../../durable-files';
 import { photoFolder } from '../essays';
 import { videoFolder } from '../media';
 
@@ -18,17 +19,17 @@ export interface BackupCounts {
 /** Gives the names that were there to copy. */
 async function copyFiles(from: string, to: string, names: string[]): Promise<string[]> {
   await makeFolder(to);
-  const copied: string[] = [];
-  for (const name of names) {
+  async function copy(name: string): Promise<string | typeof pMapSkip> {
     try {
       await copyFile(join(from, name), join(to, name), constants.COPYFILE_FICLONE);
     } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') continue;
+      if ((error as NodeJS.ErrnoException).code === 'ENOENT') return pMapSkip;
       throw error;
     }
     await flushToDisk(join(to, name));
-    copied.push(name);
+    return name;
   }
+  const copied = await pMap(names, copy, { concurrency: COPIES_AT_ONCE });
   await flushToDisk(to);
   return copied;
 }

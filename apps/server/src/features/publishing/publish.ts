@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import pMap from 'p-map';
 import type { AdminContext } from '../../admin/context';
 import type { College } from '../../college';
+import { COPIES_AT_ONCE } from '../../durable-files';
 import { FileProblem, Findings } from '../../input/findings';
 import { progressPrinter } from '../../input/progress';
 import { onFile } from '../../input/read-file';
@@ -16,8 +17,6 @@ import type { PreparedVideo } from './video/known-videos';
 import { examineVideo, prepareVideo, type VideoJob } from './video/prepare-video';
 
 const REFUSAL = 'Nothing was published:';
-/** A copy mostly waits for the disk to flush, and those that wait together share a commit. */
-const COPIES_AT_ONCE = 8;
 
 interface Run {
   findings: Findings;
