@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
@@ -33,11 +33,17 @@ export async function serverForTest() {
   return server;
 }
 
+const madeVideos = new Map<string, Buffer>();
+
 /** Writes a test pattern with a tone, in a form that phones play unless `options` say otherwise. */
 export async function makeVideo(path: string, options = '-movflags +faststart', seconds = 2) {
   const sources = `-f lavfi -i testsrc=d=${seconds}:s=64x48:r=10 -f lavfi -i sine=d=${seconds}`;
   const args = `-v error -y ${sources} -c:v libx264 -pix_fmt yuv420p -c:a aac ${options}`;
+  const recipe = args + extname(path);
+  const made = madeVideos.get(recipe);
+  if (made) return writeFile(path, made);
   await run('ffmpeg', [...args.trim().split(' '), `file:${path}`]);
+  madeVideos.set(recipe, await readFile(path));
 }
 
 /** A course.yaml of one discipline. Each class gets a title, `video.mp4` and `summary.html`. */
