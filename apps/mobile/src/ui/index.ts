@@ -24,6 +24,7 @@ export * from './format';
 export * from './go-back';
 export * from './theme/text-size';
 export * from './theme/use-is-narrow';
+export * from './theme/use-large-text';
 export * from './theme/theme-choice';
 export * from './theme/theme-context';
 export * from './theme/themes';

@@ -3,16 +3,7 @@ import { excerptOf, markRanges, NO_MARKS, unmatchedIn, type Marks } from '@lecte
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Marked } from '@/features/search';
-import {
-  Badge,
-  formatLevel,
-  IconTile,
-  ListRow,
-  plural,
-  Text,
-  LARGE_TEXT,
-  useTextScale,
-} from '@/ui';
+import { Badge, formatLevel, IconTile, ListRow, plural, Text, useLargeText } from '@/ui';
 import { subjectIcon } from './subject-icon';
 
 interface CourseRowProps {
@@ -32,7 +23,7 @@ function reasonFor(course: ListedCourse, marks: Marks): string | null {
 
 export const CourseRow = memo(function CourseRow(props: CourseRowProps): ReactElement {
   const { course, own, marks = NO_MARKS, onOpen } = props;
-  const roomy = useTextScale() <= LARGE_TEXT;
+  const roomy = !useLargeText();
   const disciplines = course.disciplineTitles.length;
   const reason = reasonFor(course, marks);
   return (

@@ -12,8 +12,7 @@ import {
   ProgressBar,
   space,
   Text,
-  LARGE_TEXT,
-  useTextScale,
+  useLargeText,
 } from '@/ui';
 import { DownloadControl } from './class-controls';
 import { standingOf } from './standing';
@@ -34,7 +33,7 @@ function statusInQueue(download: Download): ListRowProps['status'] {
 
 export const QueueRow = observer(function QueueRow({ classId }: RowProps): ReactElement | null {
   const engine = useEngine();
-  const largeText = useTextScale() > LARGE_TEXT;
+  const largeText = useLargeText();
   const download = engine.downloads.of(classId);
   if (!download) return null;
   const { title, state } = download;

@@ -12,13 +12,12 @@ import {
   formatMinutes,
   Icon,
   type IconName,
-  LARGE_TEXT,
   makeStyles,
   ProgressBar,
   radius,
   space,
   Text,
-  useTextScale,
+  useLargeText,
   useTheme,
 } from '@/ui';
 
@@ -87,7 +86,7 @@ interface HeroProps {
 function Hero({ overline, title, caption, icon, onPress, children }: HeroProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const roomy = useTextScale() <= LARGE_TEXT;
+  const roomy = !useLargeText();
   return (
     <Card onPress={onPress} style={styles.hero}>
       <Text variant="caption" strong tone="onPrimary">

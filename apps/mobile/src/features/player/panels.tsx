@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEngine } from '@/shell';
-import { Button, type ButtonProps, LARGE_TEXT, size, space, Text, useTextScale } from '@/ui';
+import { Button, type ButtonProps, size, space, Text, useLargeText } from '@/ui';
 import { describeEnding, explain } from './words';
 
 interface PanelProps {
@@ -32,7 +32,7 @@ function Panel({ title, message, role, children }: PanelProps): ReactElement {
 }
 
 function Offer(props: ButtonProps): ReactElement {
-  const stacked = useTextScale() > LARGE_TEXT;
+  const stacked = useLargeText();
   return <Button compact style={[styles.button, stacked && styles.grow]} {...props} />;
 }
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, size, space, ThemeScope, LARGE_TEXT, useTextScale, useTheme } from '@/ui';
+import { IconButton, size, space, ThemeScope, useLargeText, useTheme } from '@/ui';
 import { Caption } from './caption';
 import { Controls } from './controls';
 import { Notices } from './notices';
@@ -33,7 +33,7 @@ export const Stage = observer(function Stage(props: StageProps) {
   const controls = useFadingControls(phase !== 'playing' || choosingSpeed);
   const { wake, hide } = controls;
   // Large captions would cover the whole of a small picture.
-  const captionsBelow = useTextScale() > LARGE_TEXT && !filling;
+  const captionsBelow = useLargeText() && !filling;
 
   const panel =
     feed.state.kind === 'failed' ? (

@@ -10,14 +10,13 @@ import {
   formatLevel,
   type IconName,
   IconTile,
-  LARGE_TEXT,
   ListRow,
   Screen,
   SectionTitle,
   Segmented,
   space,
   Text,
-  useTextScale,
+  useLargeText,
   useThemeChoice,
 } from '@/ui';
 import { DeletionRow } from './deletion-row';
@@ -69,7 +68,7 @@ export function ProfileScreen(): ReactElement {
 const StudentCard = observer(function StudentCard(): ReactElement {
   const { account, course } = useEngine();
   const { name, email, level } = account.student;
-  const roomForInitials = useTextScale() <= LARGE_TEXT;
+  const roomForInitials = !useLargeText();
   return (
     <Card>
       <View style={styles.person}>

@@ -8,8 +8,7 @@ import {
   space,
   Text,
   Touchable,
-  LARGE_TEXT,
-  useTextScale,
+  useLargeText,
   useTheme,
 } from '@/ui';
 import { QuestionText } from './question-text';
@@ -31,7 +30,7 @@ interface OptionRowProps {
 export function OptionRow({ index, text, chosen, correct, onPress }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const { colors, tints } = useTheme();
-  const tileSize = useTextScale() > LARGE_TEXT ? 48 : 34;
+  const tileSize = useLargeText() ? 48 : 34;
   const graded = correct !== null;
   const marked = correct === true || (graded && chosen);
   const tint = marked && !correct ? 'danger' : 'brand';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ListRow, type ListRowProps, LARGE_TEXT, useTextScale } from '@/ui';
+import { ListRow, type ListRowProps, useLargeText } from '@/ui';
 import { CodeLine } from './code-line';
 import type { Preview } from './text-blocks';
 
@@ -7,7 +7,7 @@ type PreviewRowProps = { preview: Preview } & Pick<ListRowProps, 'leading' | 'ca
 
 /** A question or class among the results of a quiz or a round. */
 export function PreviewRow({ preview, leading, ...row }: PreviewRowProps): ReactElement {
-  const largeText = useTextScale() > LARGE_TEXT;
+  const largeText = useLargeText();
   return (
     <ListRow {...row} title={preview.title} titleLines={3} leading={!largeText && leading}>
       {preview.code !== '' && <CodeLine code={preview.code} />}

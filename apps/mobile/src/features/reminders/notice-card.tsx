@@ -3,7 +3,7 @@ import type { PushAction, PushButton } from '@lectern/offline/reminders';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BUTTON_LABELS } from '@/platform/push-buttons';
-import { Button, Card, IconButton, IconTile, space, Text, LARGE_TEXT, useTextScale } from '@/ui';
+import { Button, Card, IconButton, IconTile, space, Text, useLargeText } from '@/ui';
 
 interface NoticeCardProps {
   text: NoticeText;
@@ -14,7 +14,7 @@ interface NoticeCardProps {
 
 /** A notification drawn inside the app, with the actions that the system's would have. */
 export function NoticeCard({ text, buttons, onAction, onDismiss }: NoticeCardProps): ReactElement {
-  const roomForIcon = useTextScale() <= LARGE_TEXT;
+  const roomForIcon = !useLargeText();
   return (
     <Card>
       <View style={styles.head}>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { CodeLine } from '@/features/quiz';
 import { Marked } from '@/features/search';
 import { useEngine } from '@/shell';
-import { IconButton, ListRow, space, LARGE_TEXT, useTextScale } from '@/ui';
+import { IconButton, ListRow, space, useLargeText } from '@/ui';
 import { EntryTile } from './entry-tile';
 import { openEntry } from './navigation';
 import { NoteLine } from './note-line';
@@ -30,7 +30,7 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactE
   const { entry, marks, onOptions } = props;
   const { item, subject } = entry;
   const { answers, review } = useEngine();
-  const largeText = useTextScale() > LARGE_TEXT;
+  const largeText = useLargeText();
   const { title, code } = previewOfEntry(entry);
   const opens = review.canOpen(entry);
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fillOf } from '../theme/cached-styles';
-import { useTextScale } from '../theme/text-size';
 import { useTheme } from '../theme/theme-context';
 import type { Tint } from '../theme/themes';
-import { LARGE_TEXT, radius, space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -34,7 +34,7 @@ const ICONS: Record<Tint, IconName> = {
 export function Banner(props: BannerProps): ReactElement {
   const { title, message, tint = 'neutral', icon = ICONS[tint], action } = props;
   const { fill, ink } = useTheme().tints[tint];
-  const stacked = useTextScale() > LARGE_TEXT;
+  const stacked = useLargeText();
   const urgent = tint === 'danger';
   useAnnouncement(urgent ? [title, message].filter(Boolean).join('. ') : null);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../theme/text-size';
-import { LARGE_TEXT, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import { Text } from './text';
 
 export interface ScreenTitleProps {
@@ -18,7 +18,7 @@ const LONG_TITLE = 36;
 
 export function ScreenTitle({ title, overline, caption, actions }: ScreenTitleProps): ReactElement {
   // At the display size, large text breaks words and a long name takes a third of the screen.
-  const variant = useTextScale() > LARGE_TEXT || title.length > LONG_TITLE ? 'title' : 'display';
+  const variant = useLargeText() || title.length > LONG_TITLE ? 'title' : 'display';
   return (
     <View style={styles.row}>
       <View style={styles.words}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../theme/text-size';
-import { LARGE_TEXT, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import { Card } from './card';
 import { Icon } from './icon';
 import { Text, type Tone } from './text';
@@ -29,7 +29,7 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, caption, status, leading, trailing, onPress } = props;
   // Large text needs the row's whole width, or long words break in the middle.
-  const stacked = useTextScale() > LARGE_TEXT && Boolean(leading);
+  const stacked = useLargeText() && Boolean(leading);
   const bodyStyle = [styles.body, Boolean(trailing) && styles.beforeTrailing];
   const body = (
     <>

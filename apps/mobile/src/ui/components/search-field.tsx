@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { LARGE_TEXT, radius, size, space } from '../theme/tokens';
+import { radius, size, space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { inputStyle, useFocus } from './input';
@@ -18,7 +18,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { focused, handlers } = useFocus(props);
-  const largeText = useTextScale() > LARGE_TEXT;
+  const largeText = useLargeText();
   return (
     <View style={[styles.field, focused && styles.focused]}>
       <Icon name="search-outline" size={20} tone="muted" />

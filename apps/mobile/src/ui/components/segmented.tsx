@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { LARGE_TEXT, radius, space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -28,7 +28,7 @@ export function Segmented<Value>(props: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
   const { colors, tints } = useTheme();
   // Stacked segments have room for a detail beside the label.
-  const stacked = useTextScale() > LARGE_TEXT;
+  const stacked = useLargeText();
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {

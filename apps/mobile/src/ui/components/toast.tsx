@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { useTextScale } from '../theme/text-size';
 import { makeStyles, useTheme } from '../theme/theme-context';
-import { LARGE_TEXT, radius, size, space } from '../theme/tokens';
+import { radius, size, space } from '../theme/tokens';
+import { useLargeText } from '../theme/use-large-text';
 import type { Action } from './banner';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -39,7 +39,7 @@ export function ToastHost(): ReactElement {
 function ToastBody(params: ToastConfigParams<ToastOptions>): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
-  const stacked = useTextScale() > LARGE_TEXT;
+  const stacked = useLargeText();
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   if (!params.isVisible) return null;
   const { action, error } = params.props;

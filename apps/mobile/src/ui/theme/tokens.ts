@@ -9,6 +9,3 @@ export const size = {
   /** The widest that a column of content grows on a tablet. */
   column: 680,
 } as const;
-
-/** The text scale above which things that stand side by side are stacked. */
-export const LARGE_TEXT = 1.4;

@@ -11,8 +11,7 @@ import {
   IconTile,
   space,
   Text,
-  LARGE_TEXT,
-  useTextScale,
+  useLargeText,
 } from '@/ui';
 import { subjectIcon } from '../subject-icon';
 
@@ -28,7 +27,7 @@ export function CourseIntro({
   course: CatalogueCourse;
   own: boolean;
 }): ReactElement {
-  const roomy = useTextScale() <= LARGE_TEXT;
+  const roomy = !useLargeText();
   const modest = !roomy || course.title.length > LONG_TITLE_CHARACTERS;
   return (
     <>

@@ -14,8 +14,7 @@ import {
   ProgressBar,
   space,
   Text,
-  LARGE_TEXT,
-  useTextScale,
+  useLargeText,
 } from '@/ui';
 
 export type SyllabusLine =
@@ -56,7 +55,7 @@ interface SyllabusRowProps {
 export const SyllabusRow = observer(function SyllabusRow(props: SyllabusRowProps): ReactElement {
   const { line, open, onToggle } = props;
   const { progress } = useEngine();
-  const roomy = useTextScale() <= LARGE_TEXT;
+  const roomy = !useLargeText();
   if (line.kind === 'title') {
     return <ListRow title={line.title} leading={<IconTile text={line.order} tint="neutral" />} />;
   }
