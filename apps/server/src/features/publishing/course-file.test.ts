@@ -113,3 +113,15 @@ test('warns when a comment cuts a question short', async () => {
   const { warnings } = await read(COURSE.replace('Which?', 'What does #include do?'));
   expect(warnings).toEqual([expect.stringContaining(':16: "#include do?" is a comment.')]);
 });
+
+test.each([
+  ['[10, 100, About 1,000, More]', ['About 1']],
+  ['[“Yes, always”, No, Never, ‘Maybe’]', ['“Yes']],
+  ['[1,2,3,4,5]', []],
+  ['[1, 2, 3, "1,000", “Yes”]', []],
+])('warns when a comma cuts one of the options %s', async (options, cut) => {
+  const { warnings } = await read(COURSE.replace(/\[.*\]/, options));
+  expect(warnings).toEqual(
+    cut.map((text) => expect.stringContaining(`:17: A comma ends the option "${text}".`)),
+  );
+});

@@ -6,8 +6,10 @@ import {
   isSeq,
   LineCounter,
   parseDocument,
+  type Scalar,
   visit,
   type YAMLError,
+  type YAMLSeq,
 } from 'yaml';
 import { FileProblem, type Remark } from '../../input/findings';
 import { quote } from '../../input/text';
@@ -45,8 +47,18 @@ export function lineOf({ document, lineAt }: ParsedYaml, path: readonly Property
   return lineAt(offset);
 }
 
-/** YAML drops `&word` and ` # words` from unquoted text without an error. */
-function findSwallowedText({ document, lineAt }: ParsedYaml): Remarks {
+/** The unquoted options of a `[ ]` list that a comma inside a number or curly quotes cuts short. */
+function cutOptions({ flow, items, range }: YAMLSeq, source: string): Scalar[] {
+  // In [1,2,3], no comma is part of a number.
+  if (!flow || !source.slice(range?.[0], range?.[1]).includes(', ')) return [];
+  return items.filter(isScalar).filter(({ type, range: at }) => {
+    if (type !== 'PLAIN' || !at) return false;
+    return /\d,\d$|^[“‘][^”’]*,.$/.test(source.slice(at[0], at[1] + 2));
+  });
+}
+
+/** YAML drops `&word` and ` # words` from unquoted text, and splits it at commas, without an error. */
+function findSwallowedText({ text: source, document, lineAt }: ParsedYaml): Remarks {
   const warnings: Remark[] = [];
   const aliases = new Set<string>();
   const anchors = new Map<string, number>();
@@ -57,8 +69,12 @@ function findSwallowedText({ document, lineAt }: ParsedYaml): Remarks {
     },
     Pair(_key, { key, value }) {
       if (!isScalar(key)) return;
-      const texts = key.value === 'options' && isSeq(value) ? value.items : [];
-      for (const text of PROSE_FIELDS.has(key.value) ? [value] : texts) {
+      const options = key.value === 'options' && isSeq(value) ? value : undefined;
+      for (const option of options ? cutOptions(options, source) : []) {
+        const message = `A comma ends the option ${quote(String(option.value))}. ${QUOTE_HINT}`;
+        warnings.push({ line: lineAt(option.range?.[0]), message });
+      }
+      for (const text of PROSE_FIELDS.has(key.value) ? [value] : (options?.items ?? [])) {
         if (!isScalar(text) || text.type !== 'PLAIN' || !text.comment) continue;
         const message = `${quote(`#${text.comment}`)} is a comment. ${QUOTE_HINT}`;
         warnings.push({ line: lineAt(text.range?.[0]), message });
