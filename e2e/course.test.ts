@@ -1,6 +1,7 @@
 import type { ClassOutline } from '@lectern/domain';
 import type { TestServer, TestStudent } from '@lectern/server/testing';
 import { expect, test } from 'vitest';
+import { seedList } from './review-support';
 import { videoOf } from './support';
 import { expectAccessible, testCollege, testPhone } from './support/fixtures';
 
@@ -62,6 +63,7 @@ test('Home, Course and Discipline show where the student is', async () => {
   await page.getByRole('button', { name: 'See your course' }).click();
   await page.getByRole('searchbox').waitFor();
 
+  await seedList(server, student, [{ kind: 'class', refId: course.disciplines[0].classes[0].id }]);
   await server.unenrol(student.email);
   await phone.open('/');
   await page.getByText('Your enrolment has ended').waitFor();
@@ -71,6 +73,10 @@ test('Home, Course and Discipline show where the student is', async () => {
   await phone.open(`/discipline/${course.disciplines[0].id}`);
   await page.getByText('Only downloaded classes still play').waitFor();
   expect(await page.getByRole('button', { name: /^Download all/ }).count()).toBe(0);
+  await phone.open('/review-round');
+  await phone.shown('Your enrolment has ended');
+  await phone.button('Back to your list').click();
+  await phone.button('Arrays and lists For enrolled students').waitFor();
 });
 
 test('the course is searched and filtered offline, and going back keeps both', async () => {

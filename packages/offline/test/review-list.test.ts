@@ -313,4 +313,22 @@ describe('when the teacher publishes again', () => {
     const kinds = [phone, other].map(({ engine }) => engine.review.entries[0].subject.kind);
     expect(kinds).toEqual(['question', 'not-fetched']);
   });
+
+  test('once enrolment has ended nothing is due, and only a removal is sent', async () => {
+    const { phone, server, student, classRef } = await openReviewCampus();
+    const { review, queue } = phone.engine;
+    await review.addClass(classRef.refId, 0);
+    await phone.sync();
+    await server.unenrol(student.email);
+    await phone.sync();
+    expect(review.dueCount).toBe(0);
+    expect(review.obstacleTo(review.entries[0])).toBe('enrolment-ended');
+
+    await review.markReviewed(classRef);
+    await review.setNote(classRef, 'Too late');
+    await review.remove(classRef);
+    await review.restore(classRef);
+    await phone.sync();
+    expect([review.items, queue.unsent, queue.refusals]).toEqual([[], [], []]);
+  });
 });

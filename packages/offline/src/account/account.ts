@@ -1,5 +1,5 @@
 import type { Changes, Student } from '@lectern/domain';
-import { compareStructural } from 'mobx';
+import { compareStructural, computed, makeObservable } from 'mobx';
 import type { Api } from '../api/client';
 import type { Outcome } from '../api/outcome';
 import type { Batch, Database } from '../storage/database';
@@ -24,6 +24,8 @@ export class Account {
     private readonly api: Api,
   ) {
     this.stored = new Mirror(database, 'account');
+    // Its readers must not be drawn again each time that a sync moves the cursor.
+    makeObservable(this, { enrolled: computed });
   }
 
   get student(): Student {

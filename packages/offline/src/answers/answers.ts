@@ -8,20 +8,21 @@ import {
   type ObjectiveQuestion,
 } from '@lectern/domain';
 import { computed, computedStruct, makeObservable } from 'mobx';
+import { type StudyRecords, whileEnrolled } from '../account/study-records';
 import type { Core } from '../core';
 import type { Batch } from '../storage/database';
-import type { RecordSet } from '../sync/record-set';
 import { answerRecords, type QueuedAnswer } from './answer-records';
 
 /** The student's answers to objective questions. */
 export class Answers {
   /** Adds to the batch that stores an answer, so that both commit or neither does. */
   onAnswer: (batch: Batch, questionId: string, correct: boolean) => void = () => undefined;
-  private readonly records: RecordSet<ObjectiveAnswer, QueuedAnswer>;
+  private readonly records: StudyRecords<ObjectiveAnswer, QueuedAnswer>;
 
   constructor(private readonly core: Core) {
     const { account, api, course, queue } = core;
-    this.records = queue.register(answerRecords(account.student.id, api, course));
+    const records = queue.register(answerRecords(account.student.id, api, course));
+    this.records = whileEnrolled(account, records);
     makeObservable<this, 'misses'>(this, {
       all: computed,
       latest: computed,
@@ -57,14 +58,12 @@ export class Answers {
 
   /** Grades, stores and queues an answer, then says if it was right. Rejects if it was not stored. */
   submit(question: ObjectiveQuestion, chosenIndex: number): Promise<boolean> {
-    const { account, database, device, ports } = this.core;
+    const { database, device, ports } = this.core;
     return database.commit((batch) => {
       if (question.options[chosenIndex] === undefined) {
         throw new RangeError(`The question has no option ${chosenIndex}.`);
       }
       const correct = isCorrect(question, chosenIndex);
-      // The server would refuse it, and the student has been told that no more is recorded.
-      if (!account.enrolled) return correct;
       const id = ports.randomId();
       this.records.write(batch, id, {
         id,

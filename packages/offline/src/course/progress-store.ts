@@ -10,8 +10,8 @@ import {
   type PlayedRange,
 } from '@lectern/domain';
 import { computed, computedStruct, makeObservable } from 'mobx';
+import { type StudyRecords, whileEnrolled } from '../account/study-records';
 import type { Core } from '../core';
-import type { RecordSet } from '../sync/record-set';
 import { progressRecords, type QueuedProgress } from './progress-records';
 
 type ProgressParts = Pick<Core, 'account' | 'api' | 'course' | 'database' | 'device' | 'queue'>;
@@ -27,7 +27,8 @@ export type NextStep =
   | { kind: 'start'; target: ClassOutline }
   | { kind: 'continue'; target: ClassOutline; positionSec: number }
   | { kind: 'finished' }
-  | { kind: 'no-classes' };
+  | { kind: 'no-classes' }
+  | { kind: 'enrolment-ended' };
 
 function completionOf(completed: number, total: number): Completion {
   return { completed, total, percent: percentOf(completed, total) };
@@ -35,11 +36,12 @@ function completionOf(completed: number, total: number): Completion {
 
 /** How far the student is in each class, and what follows from that. */
 export class ProgressStore {
-  private readonly records: RecordSet<ClassProgress, QueuedProgress>;
+  private readonly records: StudyRecords<ClassProgress, QueuedProgress>;
 
   constructor(private readonly parts: ProgressParts) {
     const { account, api, course, queue } = parts;
-    this.records = queue.register(progressRecords(account.student.id, api, course));
+    const records = queue.register(progressRecords(account.student.id, api, course));
+    this.records = whileEnrolled(account, records);
     makeObservable<this, 'completedByDiscipline'>(this, {
       completedByDiscipline: computedStruct,
       overall: computedStruct,
@@ -68,7 +70,8 @@ export class ProgressStore {
 
   /** The class left last or, once that was watched to its end, the next unfinished one. */
   get nextStep(): NextStep {
-    const { course } = this.parts;
+    const { account, course } = this.parts;
+    if (!account.enrolled) return { kind: 'enrolment-ended' };
     const { latest } = this;
     const last = latest && course.classById(latest.classId);
     if (!last) {
@@ -119,9 +122,7 @@ export class ProgressStore {
     positionSec: number,
     played: PlayedRange[],
   ): Promise<void> {
-    const { account, database, device } = this.parts;
-    // The server would refuse it, and the student has been told that no more is recorded.
-    if (!account.enrolled) return Promise.resolve();
+    const { database, device } = this.parts;
     return database.commit((batch) =>
       this.records.write(batch, classId, {
         classId,

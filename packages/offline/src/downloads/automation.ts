@@ -79,8 +79,8 @@ export class Automation {
   }
 
   private get lacking(): ClassOutline[] {
-    const { account, progress } = this.core;
-    if (!this.options.isOn('keepAhead') || !account.enrolled) return [];
+    const { progress } = this.core;
+    if (!this.options.isOn('keepAhead')) return [];
     const step = progress.nextStep;
     if (!('target' in step)) return [];
     return [step.target, ...progress.unfinishedAfter(step.target.id, CLASSES_AHEAD)]

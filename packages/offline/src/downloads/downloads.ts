@@ -93,6 +93,17 @@ export class Downloads implements Feature {
     return this.isDownloaded(classId) && !this.expiry.hasExpired(classId);
   }
 
+  /** Whether the college would hand the class over: to stream, download, update or renew. */
+  isOnOffer(classId: string): boolean {
+    const { account, course } = this.core;
+    return account.enrolled && course.classById(classId) !== undefined;
+  }
+
+  /** Whether the class would play right now, from its copy or as a stream. */
+  canPlay(classId: string): boolean {
+    return (!this.core.device.offline && this.isOnOffer(classId)) || this.playsOffline(classId);
+  }
+
   of(classId: string): Download | undefined {
     const row = this.library.rows.get(classId);
     if (!row) return undefined;
@@ -273,7 +284,9 @@ export class Downloads implements Feature {
     if (!copy) return null;
     const updatedAt = this.core.course.classById(classId)?.updatedAt ?? '';
     const validity = this.expiry.validityOf(copy);
-    return { ...copy, validity, updateAvailable: updatedAt > copy.updatedAt };
+    const renewable = this.isOnOffer(classId);
+    const updateAvailable = renewable && updatedAt > copy.updatedAt;
+    return { ...copy, validity, renewable, updateAvailable };
   }
 
   private stateOf(row: QueuedRow, bytesLeft: number): DownloadState {

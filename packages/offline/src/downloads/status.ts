@@ -14,6 +14,8 @@ export type DownloadState =
 
 export interface CopyStatus extends Copy {
   validity: Validity;
+  /** False once enrolment has ended, or the class has left the course. */
+  renewable: boolean;
   updateAvailable: boolean;
 }
 

@@ -114,18 +114,14 @@ export class OpenClass {
 
   get ending(): Ending | null {
     if (this.transport.phase !== 'ended') return null;
-    const { account, course, progress, device } = this.playback.core;
+    const { account, course, progress } = this.playback.core;
     const { id, durationSec } = this.outline;
     const complete =
       progress.isCompleted(id) || isComplete(countSeconds(this.watched), durationSec);
     const next = course.classAfter(id);
-    const canStream = account.enrolled && !device.offline;
     return {
       skipped: complete || !account.enrolled ? undefined : firstSkipped(this.watched, durationSec),
-      next: next && {
-        outline: next,
-        available: canStream || this.playback.downloads.playsOffline(next.id),
-      },
+      next: next && { outline: next, available: this.playback.downloads.canPlay(next.id) },
     };
   }
 

@@ -55,14 +55,14 @@ export class Planner {
 
   /** By the phone's own clock, which is the one that the system's alarms follow. */
   get inputs(): PlanInputs {
-    const { account, ports, progress } = this.core;
+    const { ports, progress } = this.core;
     const step = progress.nextStep;
     return {
       now: ports.clock.now(),
       lateByMs: ports.push.lateByMs,
       prefs: this.parts.prefs,
       watchedAt: this.watchedAt,
-      daily: account.enrolled && 'target' in step ? studyText(step.target) : null,
+      daily: 'target' in step ? studyText(step.target) : null,
     };
   }
 

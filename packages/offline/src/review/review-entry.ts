@@ -11,6 +11,9 @@ export type ReviewSubject =
   /** No longer published. `question` is the text last seen. */
   | { kind: 'withdrawn'; outline?: ClassOutline; question?: ObjectiveQuestion };
 
+/** Why an item cannot be opened right now. */
+export type ReviewObstacle = 'withdrawn' | 'enrolment-ended' | 'not-fetched' | 'offline';
+
 /** One item of the list, with all that a screen shows of it. */
 export interface ReviewEntry {
   key: string;
@@ -18,11 +21,17 @@ export interface ReviewEntry {
   subject: ReviewSubject;
   discipline?: Discipline;
   dueDay: LocalDay;
-  /** Never true of a withdrawn item, since it cannot be reviewed. */
+  /** False if the item was withdrawn or enrolment has ended. It is then never due. */
+  scheduled: boolean;
   due: boolean;
 }
 
 /** For two entries of one item. Its discipline follows from its subject. */
 export function isSameEntry(a: ReviewEntry, b: ReviewEntry): boolean {
-  return a.dueDay === b.dueDay && a.due === b.due && compareShallow(a.subject, b.subject);
+  return (
+    a.dueDay === b.dueDay &&
+    a.scheduled === b.scheduled &&
+    a.due === b.due &&
+    compareShallow(a.subject, b.subject)
+  );
 }

@@ -7,14 +7,19 @@ import {
 } from '@lectern/domain';
 import type { LocalDay } from '@lectern/domain/schedule';
 import { computed, makeObservable } from 'mobx';
+import { type StudyRecords, whileEnrolled } from '../account/study-records';
 import type { Answers } from '../answers';
 import type { Core, Feature } from '../core';
 import type { Downloads } from '../downloads';
 import type { Batch } from '../storage/database';
-import type { RecordSet } from '../sync/record-set';
 import { QuestionShelf } from './question-shelf';
 import { ReviewCalendar } from './review-calendar';
-import { isSameEntry, type ReviewEntry, type ReviewSubject } from './review-entry';
+import {
+  isSameEntry,
+  type ReviewEntry,
+  type ReviewObstacle,
+  type ReviewSubject,
+} from './review-entry';
 import {
   reviewKey,
   reviewRecords,
@@ -26,7 +31,7 @@ type Change = QueuedReviewChange['change'];
 
 /** The classes and questions that the student revisits. Every change rejects if it was not stored. */
 export class ReviewList implements Feature {
-  private readonly records: RecordSet<ReviewItem, QueuedReviewChange>;
+  private readonly records: StudyRecords<ReviewItem, QueuedReviewChange>;
   private readonly calendar: ReviewCalendar;
   private readonly shelf: QuestionShelf;
   // An entry that has not changed stays the same object, so its row is not drawn again.
@@ -38,7 +43,8 @@ export class ReviewList implements Feature {
     private readonly downloads: Downloads,
   ) {
     const { account, api, course, queue } = core;
-    this.records = queue.register(reviewRecords(account.student.id, api, course));
+    const records = queue.register(reviewRecords(account.student.id, api, course));
+    this.records = whileEnrolled(account, records, ({ change }) => 'removedAt' in change);
     this.calendar = new ReviewCalendar(core);
     this.shelf = new QuestionShelf(core);
     answers.onAnswer = (batch, refId, correct) =>
@@ -81,10 +87,17 @@ export class ReviewList implements Feature {
     return this.listed(ref) !== undefined;
   }
 
-  /** A question opens once its text is here; a class needs a connection or a download. */
-  canOpen({ subject }: ReviewEntry): boolean {
-    if (subject.kind !== 'class') return subject.kind === 'question';
-    return !this.core.device.offline || this.downloads.playsOffline(subject.outline.id);
+  /** Null if the entry opens: a question whose text is here, or a class that would play. */
+  obstacleTo({ subject }: ReviewEntry): ReviewObstacle | null {
+    if (subject.kind === 'question') return null;
+    if (subject.kind === 'class' && this.downloads.canPlay(subject.outline.id)) return null;
+    if (subject.kind === 'withdrawn') return 'withdrawn';
+    if (!this.core.account.enrolled) return 'enrolment-ended';
+    return subject.kind === 'class' ? 'offline' : 'not-fetched';
+  }
+
+  canOpen(entry: ReviewEntry): boolean {
+    return this.obstacleTo(entry) === null;
   }
 
   load(): Promise<void> {
@@ -168,8 +181,12 @@ export class ReviewList implements Feature {
     return kind === 'question' && this.shelf.isWithdrawn(refId);
   }
 
+  private isScheduled(item: ReviewItem): boolean {
+    return this.core.account.enrolled && !this.isWithdrawn(item);
+  }
+
   private isDue(item: ReviewItem): boolean {
-    return this.calendar.dueDayOf(item) <= this.today && !this.isWithdrawn(item);
+    return this.calendar.dueDayOf(item) <= this.today && this.isScheduled(item);
   }
 
   private subjectOf(item: ReviewItem): ReviewSubject {
@@ -189,6 +206,7 @@ export class ReviewList implements Feature {
       subject,
       discipline: subject.outline && this.core.course.disciplineById(subject.outline.disciplineId),
       dueDay: this.calendar.dueDayOf(item),
+      scheduled: this.isScheduled(item),
       due: this.isDue(item),
     };
     const known = this.knownEntries.get(item);

@@ -45,12 +45,23 @@ describe('expiry', () => {
     await shelf.download(first);
     await shelf.server.unenrol(shelf.student.email);
     await phone.sync();
+    expect(shelf.of()?.copy?.renewable).toBe(false);
     expect(await shelf.downloads().renew([first])).toMatchObject({ code: 'not_enrolled' });
     await shelf.expectDone();
     await clock.advance(30 * DAY);
     await phone.sync();
     expect(shelf.of()).toBeUndefined();
     await shelf.expectDiskToAgree(0);
+  });
+
+  test('renewal is not offered for a class that has left the course, since it is refused', async () => {
+    const { phone, first, ...shelf } = await openShelf();
+    await shelf.download(first);
+    expect(shelf.of()?.copy?.renewable).toBe(true);
+    await shelf.server.addCourse({ classes: [{ key: 'another' }] });
+    await phone.sync();
+    expect(shelf.of()?.copy?.renewable).toBe(false);
+    expect(await shelf.downloads().renew([first])).toMatchObject({ kind: 'refused' });
   });
 
   test.each(['gateway-error', 'portal-page', 'proxy-login', 'dropped'] as const)(

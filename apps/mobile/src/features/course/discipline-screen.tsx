@@ -4,12 +4,12 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DownloadDisciplineButton } from '@/features/downloads';
+import { EnrolmentEnded, WhileEnrolled } from '@/features/enrolment';
 import { useEngine } from '@/shell';
 import { List, ProgressBar, Screen, ScreenTitle, space, StateView } from '@/ui';
 import { ClassRow } from './class-row';
 import { describeCompletion } from './completion';
 import { CoursePending } from './course-pending';
-import { EnrolmentEnded } from './enrolment-ended';
 import { NoClasses } from './no-classes';
 
 export const DisciplineScreen = observer(function DisciplineScreen(props: {
@@ -40,19 +40,17 @@ const DisciplineHeader = observer(function DisciplineHeader(props: {
   discipline: Discipline;
 }): ReactElement {
   const { discipline } = props;
-  const { account, progress } = useEngine();
-  const completion = progress.completionOf(discipline);
+  const completion = useEngine().progress.completionOf(discipline);
   return (
     <>
       <View style={{ gap: space.xs, marginBottom: space.xs }}>
         <ScreenTitle title={discipline.title} caption={describeCompletion(completion)} />
         <ProgressBar percent={completion.percent} label="Discipline completed" />
       </View>
-      {account.enrolled ? (
+      <EnrolmentEnded about="classes" />
+      <WhileEnrolled>
         <DownloadDisciplineButton disciplineId={discipline.id} />
-      ) : (
-        <EnrolmentEnded />
-      )}
+      </WhileEnrolled>
     </>
   );
 });

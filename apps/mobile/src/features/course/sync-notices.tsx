@@ -1,21 +1,21 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { EnrolmentEnded } from '@/features/enrolment';
 import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import { Banner, plural } from '@/ui';
-import { EnrolmentEnded } from './enrolment-ended';
 
 /** What the student should know before studying: enrolment, connection and unsent work. */
 export const SyncNotices = observer(function SyncNotices(): ReactElement {
   const engine = useEngine();
-  const { account, device, queue, sync } = engine;
+  const { device, queue, sync } = engine;
   const { notSynced, refusals, unsent } = queue;
   const [stuck] = notSynced;
   const [refusal] = refusals;
 
   return (
     <>
-      {!account.enrolled && <EnrolmentEnded />}
+      <EnrolmentEnded about="classes" />
       {device.offline && (
         <Banner
           icon="cloud-offline-outline"

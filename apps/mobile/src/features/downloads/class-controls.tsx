@@ -33,12 +33,12 @@ export const DownloadControl = observer(function DownloadControl({
   classId,
 }: ClassProps): ReactElement | null {
   const engine = useEngine();
-  const { account, downloads, course } = engine;
+  const { downloads, course } = engine;
   const { open, sheet } = useSheet(classId);
   const download = downloads.of(classId);
   if (!download) {
     const outline = course.classById(classId);
-    if (!outline || !account.enrolled) return null;
+    if (!outline || !downloads.isOnOffer(classId)) return null;
     return (
       <IconButton
         icon="arrow-down-circle-outline"
@@ -79,7 +79,7 @@ export const DownloadButton = observer(function DownloadButton({
   const engine = useEngine();
   const { open, sheet } = useSheet(classId);
   const download = engine.downloads.of(classId);
-  if (!download && !engine.account.enrolled) return null;
+  if (!download && !engine.downloads.isOnOffer(classId)) return null;
   const standing = download && standingOf(download);
   return (
     <>

@@ -18,18 +18,18 @@ import { renew, request } from './actions';
 import { standingOf } from './standing';
 import { describeExpiry, explain, NETWORK_WAITS, percentDone } from './words';
 
+const WITHDRAWN = 'This class is no longer in your course, so it does not open.';
+
 function choicesForCopy(engine: Engine, download: Download): (SheetActionProps | false)[] {
-  const { enrolled } = engine.account;
   const ids = [download.classId];
   return [
-    enrolled &&
-      download.copy?.updateAvailable === true && {
-        label: 'Update',
-        caption: 'The video is fetched only if it has changed',
-        icon: 'refresh',
-        onPress: () => request(engine, ids),
-      },
-    enrolled && {
+    download.copy?.updateAvailable === true && {
+      label: 'Update',
+      caption: 'The video is fetched only if it has changed',
+      icon: 'refresh',
+      onPress: () => request(engine, ids),
+    },
+    download.copy?.renewable === true && {
       label: 'Renew',
       caption: `Keep it for ${DOWNLOAD_DAYS} days from today`,
       icon: 'time-outline',
@@ -46,7 +46,7 @@ function choicesForCopy(engine: Engine, download: Download): (SheetActionProps |
 }
 
 function choicesForJob(engine: Engine, download: Download): (SheetActionProps | false)[] {
-  const { account, downloads } = engine;
+  const { downloads } = engine;
   const { state } = download;
   const ids = [download.classId];
   const wait = state === 'queued' ? download.wait.kind : null;
@@ -59,7 +59,7 @@ function choicesForJob(engine: Engine, download: Download): (SheetActionProps | 
       icon: 'cellular',
       onPress: () => attempt(engine, downloads.goAhead(ids)),
     },
-    account.enrolled &&
+    downloads.isOnOffer(download.classId) &&
       (state === 'failed' || wait === 'retry') && {
         label: 'Try again',
         icon: 'refresh',
@@ -102,7 +102,7 @@ export const DownloadSheet = observer(function DownloadSheet(
         <Text variant="label">{`${formatBytes(download.sizeBytes)} · ${fact}`}</Text>
         {!done && <ProgressBar percent={percentDone(download)} />}
         <Text variant="caption" tone="muted">
-          {explain(download)}
+          {engine.course.classById(download.classId) ? explain(download) : WITHDRAWN}
         </Text>
       </View>
       {choices

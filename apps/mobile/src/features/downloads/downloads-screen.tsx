@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { EnrolmentEnded } from '@/features/enrolment';
 import { attempt } from '@/features/saving';
 import { useEngine } from '@/shell';
 import {
@@ -57,6 +58,7 @@ export const DownloadsScreen = observer(function DownloadsScreen(): ReactElement
         header={
           <>
             <Title />
+            <EnrolmentEnded about="downloads" />
             <WaitNotice />
             <CopyNotices />
             <DownloadSettings />

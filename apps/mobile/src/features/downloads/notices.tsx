@@ -34,13 +34,12 @@ export const WaitNotice = observer(function WaitNotice(): ReactElement | null {
 /** What to see to before a trip: copies that run out or are outdated, and a lack of space. */
 export const CopyNotices = observer(function CopyNotices(): ReactElement {
   const engine = useEngine();
-  const { account, downloads } = engine;
-  if (!account.enrolled) {
-    const message = 'Downloads play until they expire. None can be added or renewed.';
-    return <Banner tint="due" title="Your enrolment has ended" message={message} />;
-  }
+  const { downloads } = engine;
   const { doneIds, shortageAhead } = downloads;
-  const lapsing = doneIds.filter((id) => (downloads.of(id)?.copy?.validity ?? 'valid') !== 'valid');
+  const lapsing = doneIds.filter((id) => {
+    const copy = downloads.of(id)?.copy;
+    return copy?.renewable && copy.validity !== 'valid';
+  });
   const expired = lapsing.filter((id) => !downloads.playsOffline(id));
   const outdated = doneIds.filter((id) => downloads.of(id)?.copy?.updateAvailable);
   return (

@@ -8,6 +8,7 @@ import { failures } from '@lectern/offline';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { EnrolmentEnded, WhileEnrolled } from '@/features/enrolment';
 import { useEngine } from '@/shell';
 import {
   Banner,
@@ -26,7 +27,7 @@ export const EssayEditor = observer(function EssayEditor(props: {
   exercise: DiscursiveExercise;
 }): ReactElement {
   const { exercise } = props;
-  const { account, device, essays } = useEngine();
+  const { device, essays } = useEngine();
   const { drafts } = essays;
   const text = essays.textOf(exercise.id);
   const [tried, setTried] = useState(false);
@@ -64,13 +65,7 @@ export const EssayEditor = observer(function EssayEditor(props: {
 
   return (
     <>
-      {!account.enrolled && (
-        <Banner
-          tint="due"
-          title="Your enrolment has ended"
-          message="You can't submit essays. Your draft stays on this phone."
-        />
-      )}
+      <EnrolmentEnded about="essays" />
       <TextField
         ref={field}
         multiline
@@ -84,14 +79,16 @@ export const EssayEditor = observer(function EssayEditor(props: {
       />
       {drafts.saveFailed && <Banner tint="danger" message={failures.notStored.message} />}
       <DraftPhotos exercise={exercise} />
-      {account.enrolled && device.offline && (
-        <Banner
-          icon="cloud-offline-outline"
-          title="You're offline"
-          message="Your draft stays on this phone. Connect to submit it."
-        />
-      )}
-      {account.enrolled && <Button label="Submit" onPress={ask} />}
+      <WhileEnrolled>
+        {device.offline && (
+          <Banner
+            icon="cloud-offline-outline"
+            title="You're offline"
+            message="Your draft stays on this phone. Connect to submit it."
+          />
+        )}
+        <Button label="Submit" onPress={ask} />
+      </WhileEnrolled>
       <Button label="Save draft" variant="soft" onPress={() => void saveDraft()} />
       <ConfirmSheet
         visible={step !== 'writing'}

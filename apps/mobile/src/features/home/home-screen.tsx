@@ -29,9 +29,9 @@ export const HomeScreen = observer(function HomeScreen(): ReactElement {
 });
 
 const UpNext = observer(function UpNext(): ReactElement | null {
-  const { progress, account } = useEngine();
+  const { progress } = useEngine();
   const step = progress.nextStep;
-  if (!account.enrolled || !('target' in step)) return null;
+  if (!('target' in step)) return null;
   const classes = progress.unfinishedAfter(step.target.id, UP_NEXT_CLASSES);
   if (classes.length === 0) return null;
   return (

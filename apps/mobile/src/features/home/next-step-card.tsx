@@ -23,9 +23,8 @@ import {
 
 /** Home's main action: start, continue, or look back once the course is finished. */
 export const NextStepCard = observer(function NextStepCard(): ReactElement | null {
-  const { progress, account } = useEngine();
-  const step = progress.nextStep;
-  if (!account.enrolled) return null;
+  const step = useEngine().progress.nextStep;
+  if (step.kind === 'enrolment-ended') return null;
   if (step.kind === 'start') return <ClassHero target={step.target} />;
   if (step.kind === 'continue') {
     return <ClassHero target={step.target} positionSec={step.positionSec} />;

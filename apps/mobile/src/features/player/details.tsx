@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoContent } from '@/features/class-content';
 import { DownloadButton } from '@/features/downloads';
+import { WhileEnrolled } from '@/features/enrolment';
 import { AddToReviewButton } from '@/features/review';
 import { SummaryView } from '@/features/summary';
 import { useEngine } from '@/shell';
@@ -35,7 +36,7 @@ const Material = observer(function Material({ opened, tab }: { opened: OpenClass
 });
 
 const Page = observer(function Page({ opened }: { opened: OpenClass }) {
-  const { account, course, progress } = useEngine();
+  const { course, progress } = useEngine();
   const insets = useSafeAreaInsets();
   const [tab, setTab] = useState<Tab>('summary');
   const { id, title, order, disciplineId, questionCount, essayCount } = opened.outline;
@@ -67,13 +68,13 @@ const Page = observer(function Page({ opened }: { opened: OpenClass }) {
       </View>
       <View style={styles.actions}>
         <DownloadButton classId={id} style={[styles.action, styles.download]} />
-        {account.enrolled && (
+        <WhileEnrolled>
           <AddToReviewButton
             classId={id}
             getPositionSec={() => opened.transport.second}
             style={styles.action}
           />
-        )}
+        </WhileEnrolled>
       </View>
       <Segmented<Tab>
         role="tab"

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ENROLMENT_ENDED } from '@/features/enrolment';
 import { useEngine } from '@/shell';
 import { Button, type ButtonProps, size, space, Text, useLargeText } from '@/ui';
 import { describeEnding, explain } from './words';
@@ -50,11 +51,7 @@ export const TroublePanel = observer(function TroublePanel(props: {
   const offersCopy = hasCopy && trouble.kind !== 'download-broken';
   if (!account.enrolled && !offersCopy) {
     return (
-      <Panel
-        role="alert"
-        title="Your enrolment has ended"
-        message="Only downloaded classes still play."
-      >
+      <Panel role="alert" title={ENROLMENT_ENDED} message="Only downloaded classes still play.">
         <Offer label="All classes" onPress={() => showAllClasses(opened)} />
       </Panel>
     );

@@ -12,10 +12,11 @@ export function describeDue([oldest]: Notice[]): string {
   return `Due since ${day === 'today' ? formatTime(oldest.at) : day}`;
 }
 
-export function explainNothingDue({ account, progress, reminders }: Engine): string {
-  if (!account.enrolled) return 'Study reminders stopped when your enrolment ended.';
+export function explainNothingDue({ progress, reminders }: Engine): string {
+  const step = progress.nextStep;
+  if (step.kind === 'enrolment-ended') return 'Study reminders stopped when your enrolment ended.';
   if (!reminders.prefs.studyReminders) return 'Study reminders are switched off.';
-  return 'target' in progress.nextStep
+  return 'target' in step
     ? 'Nothing is due. You get a reminder on each day that you have not watched a class.'
     : 'You have no class left to watch. Reminders start again when one is added.';
 }

@@ -23,8 +23,8 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
   const { review } = useEngine();
   const { failure, save } = useSave();
   const [opened, setOpened] = useState(false);
-  const opens = review.canOpen(entry);
-  const obstacle = describeObstacle(entry);
+  const obstacle = describeObstacle(review, entry);
+  const reviewable = entry.scheduled && (!obstacle || opened);
 
   const open = (): void => {
     setOpened(true);
@@ -38,7 +38,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
   const footer = (
     <>
       {failure && <Banner tint="danger" message={failure} />}
-      {(opens || opened) && (
+      {reviewable && (
         <Button
           label="Mark reviewed"
           variant={opened ? 'primary' : 'soft'}
@@ -47,7 +47,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
       )}
       <Button
         label="Skip for now"
-        variant={opens || opened ? 'quiet' : 'primary'}
+        variant={reviewable ? 'quiet' : 'primary'}
         onPress={() => onFinish('skipped')}
       />
     </>
@@ -62,7 +62,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
           {item.kind === 'class' && <Text tone="muted">{describeStart(item.positionSec)}</Text>}
         </View>
         {item.note !== '' && <NoteLine>{item.note}</NoteLine>}
-        {opens && (
+        {!obstacle && (
           <Button
             label="Open class"
             icon="play"
@@ -71,7 +71,7 @@ export const ClassStep = observer(function ClassStep(props: ClassStepProps): Rea
           />
         )}
       </Card>
-      {!opens && <Banner tint="due" title={obstacle.title} message={obstacle.message} />}
+      {obstacle && <Banner tint="due" title={obstacle.title} message={obstacle.message} />}
     </StepScreen>
   );
 });

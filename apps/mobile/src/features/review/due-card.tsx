@@ -9,9 +9,8 @@ import { describeMix, describeUpcoming } from './wording';
 
 export const DueCard = observer(function DueCard(props: { entries: ReviewEntry[] }): ReactElement {
   const { entries } = props;
-  const { account, review } = useEngine();
+  const { review } = useEngine();
   const due = entries.filter((entry) => entry.due);
-  const startable = account.enrolled && due.length > 0;
   return (
     <Card style={{ padding: space.xl }}>
       <View>
@@ -22,8 +21,8 @@ export const DueCard = observer(function DueCard(props: { entries: ReviewEntry[]
           {due.length > 0 ? describeMix(due) : describeUpcoming(entries, review.today)}
         </Text>
       </View>
-      {startable && <Button label="Start review" onPress={startRound} />}
-      {startable && due.length > ROUND_SIZE && (
+      {due.length > 0 && <Button label="Start review" onPress={startRound} />}
+      {due.length > ROUND_SIZE && (
         <Text variant="caption" tone="muted">
           {`A round takes only the ${ROUND_SIZE} that have waited longest. The rest will keep.`}
         </Text>

@@ -28,14 +28,14 @@ interface EntryRowProps {
 
 export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactElement {
   const { entry, marks, onOptions } = props;
-  const { item, subject } = entry;
+  const { item } = entry;
   const { answers, review } = useEngine();
   const largeText = useLargeText();
   const { title, code } = previewOfEntry(entry);
-  const opens = review.canOpen(entry);
+  const obstacle = describeObstacle(review, entry);
 
   function describeHistory(): string | undefined {
-    if (!opens) return describeObstacle(entry).short;
+    if (obstacle) return obstacle.short;
     const last = item.reviews.at(-1);
     if (last?.recalled && reviewFilters.reviewed(entry)) {
       return `Reviewed ${describeDay(localDayOf(last.at), review.today)}`;
@@ -51,9 +51,7 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactE
       title={<Marked text={title} marks={marks} />}
       titleLines={3}
       caption={describeHistory()}
-      status={
-        subject.kind === 'withdrawn' ? null : { text: dueText, tone: entry.due ? 'due' : 'muted' }
-      }
+      status={entry.scheduled ? { text: dueText, tone: entry.due ? 'due' : 'muted' } : null}
       leading={!largeText && <EntryTile entry={entry} />}
       trailing={
         <IconButton
@@ -64,7 +62,7 @@ export const EntryRow = observer(function EntryRow(props: EntryRowProps): ReactE
           onPress={() => onOptions(entry)}
         />
       }
-      onPress={() => (opens ? openEntry(entry) : onOptions(entry))}
+      onPress={() => (obstacle ? onOptions(entry) : openEntry(entry))}
     >
       {Boolean(code || item.note) && (
         <View style={styles.details}>

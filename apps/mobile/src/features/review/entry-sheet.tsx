@@ -3,6 +3,7 @@ import type { ReviewEntry } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WhileEnrolled } from '@/features/enrolment';
 import { useSave } from '@/features/quiz';
 import { useEngine } from '@/shell';
 import { Banner, Button, Sheet, SheetAction, space, TextField } from '@/ui';
@@ -77,9 +78,7 @@ const EntryActions = observer(function EntryActions(
   const { entry, onClose, onNote } = props;
   const { item, subject } = entry;
   const { markReviewed, remove } = useReviewActions();
-  const { account, review } = useEngine();
-  const opens = review.canOpen(entry);
-  const obstacle = describeObstacle(entry);
+  const obstacle = describeObstacle(useEngine().review, entry);
   const isClass = item.kind === 'class';
   const closeAnd = (action: () => void) => (): void => {
     onClose();
@@ -87,31 +86,31 @@ const EntryActions = observer(function EntryActions(
   };
   return (
     <>
-      {opens ? (
+      {obstacle ? (
+        <Banner tint="due" title={obstacle.title} message={obstacle.message} />
+      ) : (
         <SheetAction
           icon={isClass ? 'play' : 'help'}
           label={isClass ? 'Open class' : 'Answer question'}
           caption={isClass ? describeStart(item.positionSec) : subject.outline?.title}
           onPress={closeAnd(() => openEntry(entry))}
         />
-      ) : (
-        <Banner tint="due" title={obstacle.title} message={obstacle.message} />
       )}
-      {account.enrolled && subject.kind !== 'withdrawn' && (
+      {entry.scheduled && (
         <SheetAction
           icon="checkmark"
           label="Mark reviewed"
           onPress={closeAnd(() => markReviewed(item))}
         />
       )}
-      {account.enrolled && (
+      <WhileEnrolled>
         <SheetAction
           icon="create-outline"
           label={item.note ? 'Edit note' : 'Add a note'}
           caption={item.note}
           onPress={onNote}
         />
-      )}
+      </WhileEnrolled>
       <SheetAction
         danger
         icon="trash-outline"

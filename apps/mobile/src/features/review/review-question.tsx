@@ -42,11 +42,11 @@ export function ReviewQuestion(props: ReviewQuestionProps): ReactElement {
 
 const NextDue = observer(function NextDue(props: { entry: ReviewEntry }): ReactElement | null {
   const { review } = useEngine();
-  const dueDay = review.entryOf(props.entry.item)?.dueDay;
-  if (dueDay === undefined) return null;
+  const entry = review.entryOf(props.entry.item);
+  if (!entry?.scheduled) return null;
   return (
     <Text variant="caption" tone="muted" center>
-      {describeDue(dueDay, review.today)}
+      {describeDue(entry.dueDay, review.today)}
     </Text>
   );
 });

@@ -2,6 +2,7 @@ import type { RoundResult } from '@lectern/offline/review';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { EnrolmentEnded } from '@/features/enrolment';
 import { PreviewRow } from '@/features/quiz';
 import { useEngine } from '@/shell';
 import { Button, Card, formatCount, IconTile, Screen, SectionTitle, StateView, Text } from '@/ui';
@@ -29,6 +30,7 @@ export const RoundSummary = observer(function RoundSummary(props: RoundSummaryPr
   if (results.length === 0 && dueCount === 0) {
     return (
       <Screen onBack={backToList}>
+        <EnrolmentEnded about="classes" />
         <StateView
           kind="empty"
           icon="checkmark-done-outline"
@@ -53,6 +55,7 @@ export const RoundSummary = observer(function RoundSummary(props: RoundSummaryPr
 
   return (
     <Screen title="Round complete" onBack={backToList} footer={footer}>
+      <EnrolmentEnded about="classes" />
       <Card>
         <View>
           <Text variant="title">

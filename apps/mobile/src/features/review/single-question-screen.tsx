@@ -24,7 +24,7 @@ function SingleQuestion({ questionId }: SingleQuestionProps): ReactElement {
   // Read once: a sync must not change the options under the student's thumb.
   const [entry] = useState(() => review.entryOf({ kind: 'question', refId: questionId }));
   if (entry?.subject.kind !== 'question') {
-    const obstacle = entry && describeObstacle(entry);
+    const obstacle = entry && describeObstacle(review, entry);
     return (
       <Screen onBack={backToList}>
         <StateView

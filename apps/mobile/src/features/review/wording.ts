@@ -1,5 +1,7 @@
 import { type LocalDay, startOfLocalDay } from '@lectern/domain/schedule';
+import type { Engine } from '@lectern/offline';
 import type { ReviewEntry } from '@lectern/offline/review';
+import { ENROLMENT_ENDED } from '@/features/enrolment';
 import { type Preview, previewOf } from '@/features/quiz';
 import { formatClock, formatDay, plural } from '@/ui';
 
@@ -24,9 +26,7 @@ export function describeMix(entries: readonly ReviewEntry[]): string {
 
 /** `Next: 3 questions tomorrow`, or null when nothing lies ahead. Takes them longest due first. */
 export function describeUpcoming(entries: readonly ReviewEntry[], today: LocalDay): string | null {
-  const ahead = entries.filter(
-    ({ dueDay, subject }) => dueDay > today && subject.kind !== 'withdrawn',
-  );
+  const ahead = entries.filter(({ dueDay, scheduled }) => scheduled && dueDay > today);
   const day = ahead[0]?.dueDay;
   if (day === undefined) return null;
   const first = ahead.filter(({ dueDay }) => dueDay === day);
@@ -56,26 +56,37 @@ export interface Obstacle {
   message: string;
 }
 
-/** Why an entry cannot be opened, and what to do about it. */
-export function describeObstacle({ item, subject }: ReviewEntry): Obstacle {
-  if (subject.kind === 'withdrawn') {
-    return {
-      short: 'Withdrawn',
-      title: `This ${item.kind} was withdrawn`,
-      message: 'It is no longer part of your course. You can remove it from your list.',
-    };
+/** Why an entry cannot be opened, and what to do about it. Null if it can. */
+export function describeObstacle(review: Engine['review'], entry: ReviewEntry): Obstacle | null {
+  const { kind } = entry.item;
+  switch (review.obstacleTo(entry)) {
+    case 'withdrawn':
+      return {
+        short: 'Withdrawn',
+        title: `This ${kind} was withdrawn`,
+        message: 'It is no longer part of your course. You can remove it from your list.',
+      };
+    case 'enrolment-ended':
+      return {
+        short: 'For enrolled students',
+        title: ENROLMENT_ENDED,
+        message: `This ${kind} isn't on this phone. Contact your college to enrol again.`,
+      };
+    case 'not-fetched':
+      return {
+        short: 'Not on this phone yet',
+        title: `This ${kind} isn't on this phone yet`,
+        message:
+          'It was added on another device, and arrives with the next sync. It stays on your list.',
+      };
+    case 'offline':
+      return {
+        short: "Can't play offline",
+        title: "This class can't play offline",
+        message:
+          'Connect to watch it, or to download it for next time. Its due date stays as it is.',
+      };
+    case null:
+      return null;
   }
-  if (subject.kind === 'not-fetched') {
-    return {
-      short: 'Not on this phone yet',
-      title: `This ${item.kind} isn't on this phone yet`,
-      message:
-        'It was added on another device, and arrives with the next sync. It stays on your list.',
-    };
-  }
-  return {
-    short: "Can't play offline",
-    title: "This class can't play offline",
-    message: 'Connect to watch it, or to download it for next time. Its due date stays as it is.',
-  };
 }
