@@ -92,6 +92,7 @@ test.each(['online', 'offline'])('search and filters, %s', async (connection) =>
   for (const area of [1, 2, 3, 4])
     await page.getByRole('checkbox', { name: `Field ${area}, 4 courses` }).click();
   await count(page).toBe('16 courses');
+  await row(page, 'Seminar 16').waitFor();
   await page.mouse.move(200, 600);
   await page.mouse.wheel(0, 700);
   await eventually(() => scrollTop(page)).toBe(700);
@@ -109,6 +110,10 @@ test.each(['online', 'offline'])('search and filters, %s', async (connection) =>
     await eventually(() => scrollTop(page)).toBe(700);
     await eventually(() => new URL(page.url()).searchParams.getAll('area')).toHaveLength(4);
   }
+
+  // A new search starts at the top.
+  await search(page).fill('semina');
+  await eventually(() => scrollTop(page)).toBe(0);
 
   // Filters that match nothing.
   await search(page).fill('c++');

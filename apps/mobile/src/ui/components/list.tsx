@@ -1,29 +1,29 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import {
   createContext,
   memo,
   type ReactElement,
   type ReactNode,
-  type Ref,
   use,
   useCallback,
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAfterPaint } from '../after-paint';
 import { space } from '../theme/tokens';
+import { type ListScrolling, type ListView, useListView } from './use-list-view';
 
 const FIRST_ROWS = 7;
 const DRAW_AHEAD = 150;
+/** The window that `firstRows` fill even when they are low, and what one more adds. */
+const FILLED_HEIGHT = 760;
+const LOWEST_ROW = 84;
+const NO_ROWS: never[] = [];
 
-export type ListHandle<Item> = FlashListRef<Item>;
-
-export interface ListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'keyboardDismissMode' | 'testID'
-> {
+export interface ListProps<Item>
+  extends ListView, Pick<FlashListProps<Item>, 'keyboardDismissMode' | 'testID'> {
   data: readonly Item[];
   keyExtractor: (item: Item, place: number) => string;
   /** Rows are recycled only within their type. */
@@ -38,7 +38,6 @@ export interface ListProps<Item> extends Pick<
   topmost?: boolean;
   /** How many rows a phone shows under the header. */
   firstRows?: number;
-  ref?: Ref<ListHandle<Item>>;
 }
 
 /** A list's key under which new data refills the rows on screen. For rows that keep no state. */
@@ -51,17 +50,35 @@ export const keyByPlace = (_: unknown, place: number): string => String(place);
  */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { data, renderItem, header, empty, topmost, firstRows = FIRST_ROWS } = props;
+  const { keyExtractor, getItemType, testID, keyboardDismissMode } = props;
   // A tab that is drawn ahead needs no more than its first rows.
   const [seen, setSeen] = useState(false);
   useFocusEffect(useCallback(() => setSeen(true), []));
+  const { ref, onScroll, typing } = useListView<Item>(props);
+  const spareHeight = Math.max(0, useWindowDimensions().height - FILLED_HEIGHT);
+  const end = typing ? firstRows + Math.ceil(spareHeight / LOWEST_ROW) : Infinity;
+  const laterRows = useMemo(
+    () => (seen && end > firstRows ? data.slice(firstRows, end) : NO_ROWS),
+    [data, firstRows, end, seen],
+  );
+  const render = laterRows === NO_ROWS ? undefined : renderItem;
   const scroller = useAfterPaint(
-    useMemo(() => <Scroller {...props} data={seen ? props.data : []} />, [props, seen]),
+    useMemo(
+      () => (
+        <Scroller
+          {...{ ref, onScroll, testID, keyboardDismissMode, keyExtractor, getItemType }}
+          data={laterRows}
+          renderItem={render}
+        />
+      ),
+      [ref, onScroll, testID, keyboardDismissMode, keyExtractor, getItemType, laterRows, render],
+    ),
   );
   const top = (
     <>
       {Boolean(header) && <View style={[styles.header, topmost && styles.topmost]}>{header}</View>}
       {data.slice(0, firstRows).map((item, place) => (
-        <Row key={props.keyExtractor(item, place)} item={item} render={renderItem} />
+        <Row key={keyExtractor(item, place)} item={item} render={renderItem} />
       ))}
       {data.length === 0 && empty}
     </>
@@ -75,20 +92,19 @@ function Top(): ReactNode {
   return use(TopContext);
 }
 
-function Scroller<Item>(props: ListProps<Item>): ReactElement {
-  const { data, renderItem, firstRows = FIRST_ROWS, ref, testID, keyboardDismissMode } = props;
-  const laterRows = useMemo(() => data.slice(firstRows), [data, firstRows]);
+type ScrollerProps<Item> = ListScrolling<Item> &
+  Partial<ListProps<Item>> &
+  Pick<ListProps<Item>, 'data'>;
+
+function Scroller<Item>({ renderItem, ...passed }: ScrollerProps<Item>): ReactElement {
   const renderRow = useCallback(
-    ({ item }: { item: Item }) => <Row item={item} render={renderItem} />,
+    ({ item }: { item: Item }) => (renderItem ? <Row item={item} render={renderItem} /> : null),
     [renderItem],
   );
   return (
     <FlashList
-      {...{ ref, testID, keyboardDismissMode }}
-      data={laterRows}
+      {...passed}
       renderItem={renderRow}
-      keyExtractor={props.keyExtractor}
-      getItemType={props.getItemType}
       // A new element at each render makes FlashList measure it again.
       ListHeaderComponent={<Top />}
       // Constant, so that scrolling only recycles rows and mounts none.

@@ -70,8 +70,7 @@ export function AreaSheet(props: AreaSheetProps): ReactElement {
         />
       </View>
       <List
-        // A new search starts from the top.
-        key={query.trim() === '' ? 'all' : 'found'}
+        view={query}
         data={documents}
         keyExtractor={AREAS.keyOf}
         empty={empty}

@@ -2,10 +2,10 @@ import { browse, type ListedCourse, type Listing } from '@lectern/offline/catalo
 import { router } from 'expo-router';
 import { computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
-import { type ReactElement, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useEngine } from '@/shell';
-import { keyByPlace, List, type ListHandle } from '@/ui';
+import { keyByPlace, List } from '@/ui';
 import { CourseRow } from '../course-row';
 import { queryStringOf } from '../filter-link';
 import { FilterControls } from './filter-controls';
@@ -18,22 +18,11 @@ export const CourseList = observer(function CourseList(
 ): ReactElement {
   const { listing, filters, change, settle } = props;
   const ownId = useEngine().account.student.courseId;
-  const list = useRef<ListHandle<ListedCourse>>(null);
   // Computed, because the listing's search index may arrive later.
   const browsed = useMemo(
     () => computed(() => browse(listing, filters, ownId)),
     [listing, filters, ownId],
   ).get();
-
-  const view = queryStringOf(filters);
-  const shownView = useRef(view);
-  useLayoutEffect(() => {
-    // The router runs a screen's effects again when it comes back from deep in the stack.
-    if (shownView.current === view) return;
-    shownView.current = view;
-    if (!list.current?.getAbsoluteLastScrollOffset()) return;
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [view]);
 
   const open = useCallback(
     (courseId: string) => {
@@ -53,8 +42,9 @@ export const CourseList = observer(function CourseList(
 
   return (
     <List
-      ref={list}
       testID="courses"
+      view={queryStringOf(filters)}
+      query={filters.query}
       data={browsed.courses}
       firstRows={5}
       keyExtractor={keyByPlace}
