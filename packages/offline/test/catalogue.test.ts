@@ -139,6 +139,25 @@ describe('fetching and storing', () => {
     expect(phone.engine.catalogue.failure?.kind).toBe('offline');
   });
 
+  test('a list read ahead follows the daily check, and is indexed once the tab opens', async () => {
+    const { phone, server, clock } = await openCatalogue();
+    await phone.engine.catalogue.refresh();
+    await phone.launch();
+    const { catalogue } = phone.engine;
+    await catalogue.readAhead();
+    expect([catalogue.listing?.courses.length, listRequests(phone)]).toEqual([8, 1]);
+
+    await server.addCatalogue([{ title: 'Zoology' }]);
+    await phone.sync();
+    await clock.advance(DAY);
+    await when(() => catalogue.listing?.courses.length === 9);
+    expect(catalogue.listing!.index).toBeNull();
+
+    phone.link.setNetwork('none');
+    await catalogue.refresh();
+    expect((await view(phone, { query: 'zoo' })).titles).toEqual(['Zoology']);
+  });
+
   test('an unchanged list is not sent again, and a changed one replaces it', async () => {
     const { phone, server } = await openCatalogue();
     await phone.engine.catalogue.refresh();

@@ -11,10 +11,12 @@ import { Syllabus } from './syllabus';
 
 /** Long enough for the first screen to be drawn and used. */
 const PREFETCH_DELAY_MS = 3 * SECOND;
+/** About 10,000 courses. A longer list is too much to read for a tab that may stay closed. */
+const AHEAD_CHARACTERS = 7_500_000;
 
-/** Every course of the college. Launch reads none of it: the first screen to need it does. */
+/** Every course of the college. Launch reads none of it: its screens do. */
 export class Catalogue implements Feature {
-  /** Null until `refresh` has found a list, on the phone or the server. */
+  /** Null until a list has been found, on the phone or the server. */
   listing: Listing | null = null;
   /** Why the last request fell short. `listing` may still hold the stored list. */
   failure: Failure | null = null;
@@ -26,7 +28,7 @@ export class Catalogue implements Feature {
   /** Orders reading and replacing the list. No request waits in it, so none delays the screen. */
   private readonly lane = new Lane();
   private readonly revalidate = sharedTask(() => this.askServer());
-  /** Whether a screen has asked for the list. Until then it is only stored. */
+  /** Whether a screen has asked for the list. Until then it is not indexed. */
   private wanted = false;
   private cancelPrefetch?: () => void;
 
@@ -50,11 +52,17 @@ export class Catalogue implements Feature {
     this.stopped.abort();
   }
 
+  /** Shows the stored list, for a tab that is drawn before its first tap. It never rejects. */
+  async readAhead(): Promise<void> {
+    await this.lane.run(() => this.showStored(AHEAD_CHARACTERS)).catch(this.report);
+  }
+
   /** Shows the stored list, then asks the server whether it has changed. It never rejects. */
   async refresh(): Promise<void> {
     this.wanted = true;
     runInAction(() => (this.failure = null));
     await this.lane.run(() => this.showStored()).catch(this.report);
+    if (this.listing) void this.prepareSearch(this.listing);
     await this.revalidate().catch(this.report);
   }
 
@@ -69,8 +77,8 @@ export class Catalogue implements Feature {
     if (!fresh && !this.unsaved) await this.revalidate();
   }
 
-  private async showStored(): Promise<void> {
-    const kept = this.listing ? null : await this.stored.read();
+  private async showStored(maxCharacters?: number): Promise<void> {
+    const kept = this.listing ? null : await this.stored.read(maxCharacters);
     if (kept) await this.show(kept.courses, kept.etag);
   }
 
@@ -96,7 +104,7 @@ export class Catalogue implements Feature {
     this.setFailure(null);
     await this.lane.run(async () => {
       await this.save(courses, outcome.etag);
-      if (this.wanted) await this.show(courses, outcome.etag);
+      if (this.wanted || this.listing) await this.show(courses, outcome.etag);
     });
   }
 
@@ -113,10 +121,14 @@ export class Catalogue implements Feature {
 
   private async show(courses: readonly ListedCourse[], etag: string | null): Promise<void> {
     const listing = await Listing.of(courses, etag, this.stopped.signal);
-    const prepared = listing.prepareSearch(this.stopped.signal).catch(this.report);
+    const prepared = this.prepareSearch(listing);
     // A list already on screen gives way only to one that can answer the same query.
     if (this.listing) await prepared;
     runInAction(() => (this.listing = listing));
+  }
+
+  private async prepareSearch(listing: Listing): Promise<void> {
+    if (this.wanted) await listing.prepareSearch(this.stopped.signal).catch(this.report);
   }
 
   private setFailure(failure: Failure | null): void {

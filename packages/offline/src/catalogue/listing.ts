@@ -24,6 +24,7 @@ export class Listing {
   areas: Area[] = [];
   private readonly byId = new Map<string, ListedCourse>();
   private readonly byArea = new Map<string, Area>();
+  private indexing?: Promise<void>;
 
   private constructor(
     /** In order of title. */
@@ -49,11 +50,8 @@ export class Listing {
     return listing;
   }
 
-  async prepareSearch(signal?: AbortSignal): Promise<void> {
-    // The list is drawn first.
-    await nextSlice(signal);
-    const index = await SearchIndex.build(this.courses, fieldsOf, signal);
-    runInAction(() => (this.index = index));
+  prepareSearch(signal?: AbortSignal): Promise<void> {
+    return (this.indexing ??= this.buildIndex(signal));
   }
 
   courseById(id: string): ListedCourse | undefined {
@@ -82,6 +80,13 @@ export class Listing {
       .sort((a, b) => b.shared - a.shared || a.other.title.length - b.other.title.length)
       .map(({ other }) => other)
       .concat(rest);
+  }
+
+  private async buildIndex(signal?: AbortSignal): Promise<void> {
+    // The list is drawn first.
+    await nextSlice(signal);
+    const index = await SearchIndex.build(this.courses, fieldsOf, signal);
+    runInAction(() => (this.index = index));
   }
 
   private add(course: ListedCourse): void {

@@ -58,10 +58,12 @@ export class StoredListing {
     return this.manifests.read(KEY);
   }
 
-  /** Null when no whole list is stored. */
-  async read(): Promise<{ courses: ListedCourse[]; etag: string | null } | null> {
+  /** Null when no whole list is stored, or only one of more than about `maxCharacters`. */
+  async read(
+    maxCharacters = Infinity,
+  ): Promise<{ courses: ListedCourse[]; etag: string | null } | null> {
     const manifest = await this.manifests.read(KEY);
-    if (!manifest) return null;
+    if (!manifest || manifest.parts * PART_CHARACTERS > maxCharacters) return null;
     const courses: ListedCourse[] = [];
     for (let at = 0; at < manifest.parts; at += 1) {
       const part = await this.sides[manifest.side].read(String(at));

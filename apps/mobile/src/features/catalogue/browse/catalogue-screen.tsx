@@ -1,6 +1,7 @@
 import { type Filters, isFiltered } from '@lectern/offline/catalogue';
+import { useIsFocused } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shareLink } from '@/platform/share-link';
 import { useEngine } from '@/shell';
@@ -39,6 +40,7 @@ const Browser = observer(function Browser(): ReactElement {
   const state = useFilters();
   const { filters, change } = state;
   useRefresh(catalogue);
+  useEffect(() => void catalogue.readAhead(), [catalogue]);
   return (
     <>
       <View style={styles.top}>
@@ -49,16 +51,21 @@ const Browser = observer(function Browser(): ReactElement {
           onChangeText={(query) => change({ query })}
         />
       </View>
-      {catalogue.listing ? (
-        <CourseList {...state} listing={catalogue.listing} />
-      ) : (
-        <NotReached
-          what="the catalogue"
-          failure={catalogue.failure}
-          onRetry={() => void catalogue.refresh()}
-        />
-      )}
+      {catalogue.listing ? <CourseList {...state} listing={catalogue.listing} /> : <NoListing />}
     </>
+  );
+});
+
+const NoListing = observer(function NoListing(): ReactElement | null {
+  const { catalogue } = useEngine();
+  // A tab that is only drawn ahead asks the server for nothing, so its spinner would never stop.
+  if (!useIsFocused()) return null;
+  return (
+    <NotReached
+      what="the catalogue"
+      failure={catalogue.failure}
+      onRetry={() => void catalogue.refresh()}
+    />
   );
 });
 
@@ -69,7 +76,6 @@ const Title = memo(function Title({ filters }: { filters: Filters }): ReactEleme
       label="Share this view"
       tone="brand"
       onPress={() => share(filters)}
-      style={styles.share}
     />
   );
   return <ScreenTitle title="Catalogue" actions={shareButton} />;
@@ -77,6 +83,4 @@ const Title = memo(function Title({ filters }: { filters: Filters }): ReactEleme
 
 const styles = StyleSheet.create({
   top: { gap: space.sm, padding: space.lg, paddingTop: space.xxl, paddingBottom: space.md },
-  // It is taller than the title, and must not push the field down when it appears.
-  share: { marginVertical: -space.sm },
 });
