@@ -14,16 +14,18 @@ export function useTheme(): Theme {
 }
 
 /**
- * Makes a hook that gives a style sheet in the current theme. Each sheet is built once.
+ * Makes a hook that gives a style sheet in the current theme. Both are built at the start,
+ * since on the web a rule that is added later restyles the whole page.
  * @example const useStyles = makeStyles(({ colors }) => ({ box: { borderColor: colors.border } }));
  */
 export function makeStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   describe: (theme: Theme) => Styles,
 ): () => Styles {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetFor = (theme: Theme): Styles =>
-    (sheets[theme.scheme] ??= StyleSheet.create(describe(theme)));
+  const sheets = {
+    light: StyleSheet.create(describe(themes.light)),
+    dark: StyleSheet.create(describe(themes.dark)),
+  };
   return function useStyles() {
-    return sheetFor(useTheme());
+    return sheets[useTheme().scheme];
   };
 }
