@@ -35,12 +35,32 @@ const Material = observer(function Material({ opened, tab }: { opened: OpenClass
   );
 });
 
-const Page = observer(function Page({ opened }: { opened: OpenClass }) {
+const Heading = observer(function Heading({ opened }: { opened: OpenClass }) {
   const { course, progress } = useEngine();
-  const insets = useSafeAreaInsets();
-  const [tab, setTab] = useState<Tab>('summary');
-  const { id, title, order, disciplineId, questionCount, essayCount } = opened.outline;
+  const { id, title, order, disciplineId } = opened.outline;
   const discipline = course.disciplineById(disciplineId);
+  return (
+    <View>
+      {discipline && (
+        <Text variant="caption" tone="muted">
+          {`${discipline.title} · Class ${order} of ${discipline.classes.length}`}
+          {progress.isCompleted(id) && (
+            <Text tone="brand" strong>
+              {' · Watched'}
+            </Text>
+          )}
+        </Text>
+      )}
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+    </View>
+  );
+});
+
+const Body = observer(function Body({ opened }: { opened: OpenClass }) {
+  const [tab, setTab] = useState<Tab>('summary');
+  const { id, questionCount, essayCount } = opened.outline;
   const exerciseCount = questionCount + essayCount;
   const tabs = [
     { value: 'summary', label: 'Summary' },
@@ -48,24 +68,7 @@ const Page = observer(function Page({ opened }: { opened: OpenClass }) {
   ] as const;
 
   return (
-    <ScrollView
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
-    >
-      <View>
-        {discipline && (
-          <Text variant="caption" tone="muted">
-            {`${discipline.title} · Class ${order} of ${discipline.classes.length}`}
-            {progress.isCompleted(id) && (
-              <Text tone="brand" strong>
-                {' · Watched'}
-              </Text>
-            )}
-          </Text>
-        )}
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-      </View>
+    <>
       <View style={styles.actions}>
         <DownloadButton classId={id} style={[styles.action, styles.download]} />
         <WhileEnrolled>
@@ -84,15 +87,24 @@ const Page = observer(function Page({ opened }: { opened: OpenClass }) {
         onChange={setTab}
       />
       <Material opened={opened} tab={tab} />
-    </ScrollView>
+    </>
   );
 });
 
-/** All that is under the picture. It is drawn second, and lets a downloaded video start first. */
+/** All that is under the picture. Its body is drawn second, and lets a downloaded video start first. */
 export const Details = observer(function Details({ opened }: { opened: OpenClass }) {
   const { downloads } = useEngine();
+  const insets = useSafeAreaInsets();
   const [local] = useState(() => downloads.playsOffline(opened.outline.id));
-  return useDeferredValue(!(local && opened.starting), false) && <Page opened={opened} />;
+  const bodyDue = useDeferredValue(!(local && opened.starting), false);
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+    >
+      <Heading opened={opened} />
+      {bodyDue && <Body opened={opened} />}
+    </ScrollView>
+  );
 });
 
 const styles = StyleSheet.create({
