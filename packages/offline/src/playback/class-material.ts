@@ -9,17 +9,19 @@ const UNREADABLE = {
   message: "This class's text could not be read from the phone. Try again.",
 } as const;
 
-/** An open class's summary, captions and exercises. The video never waits for them. */
+/** A class's summary, captions and exercises. The video never waits for them. */
 export class ClassMaterial {
   /** Null while they load. */
-  outcome: Outcome<ClassContent> | null = null;
+  outcome: Outcome<ClassContent> | null;
   /** Reads them afresh. A failure never replaces what is already shown. */
   readonly load = sharedTask(() => this.read());
 
   constructor(
     private readonly core: Core,
     private readonly classId: string,
+    known?: ClassContent | null,
   ) {
+    this.outcome = known ? { kind: 'ok', value: known } : null;
     makeObservable(this, { outcome: observableRef });
   }
 

@@ -1,6 +1,7 @@
 import type { ClassOutline } from '@lectern/domain';
 import type { Core, Feature } from '../core';
 import type { Downloads } from '../downloads';
+import { ClassMaterial } from './class-material';
 import { OpenClass, type OpenOptions } from './open-class';
 import { Preferences } from './preferences';
 import { ProgressSaver } from './progress-saver';
@@ -26,6 +27,12 @@ export class Playback implements Feature {
     const opened = new OpenClass(this, outline, options);
     this.opened.add(opened);
     return opened;
+  }
+
+  /** A class's text for an exercise. It starts from what the player shows, and then stays as it is. */
+  materialOf(classId: string): ClassMaterial {
+    const opened = [...this.opened].find(({ outline }) => outline.id === classId);
+    return new ClassMaterial(this.core, classId, opened?.material.content);
   }
 
   /** Where a class opens, counting what is not stored yet. */

@@ -144,6 +144,15 @@ describe('resuming', () => {
     await video.run(3);
     expect(opened.caption).toBe('');
   });
+
+  it("gives an exercise the open class's text at once", async () => {
+    const { watch, phone } = await openClassroom();
+    const { playback } = phone.engine;
+    const { opened } = await watch();
+    await opened.material.load();
+    expect(playback.materialOf(opened.outline.id).content?.id).toBe(opened.outline.id);
+    expect(playback.materialOf('another').outcome).toBeNull();
+  });
 });
 
 describe('saving', () => {

@@ -1,11 +1,13 @@
 import { type ClassContent, percentOf } from '@lectern/domain';
+import { observer } from 'mobx-react-lite';
 import { type ReactElement, useState } from 'react';
 import { NoContent, useClassContent } from '@/features/class-content';
 import { goBack, Screen, StateView } from '@/ui';
 import { QuestionStep } from './question-step';
 import { QuizResults } from './quiz-results';
 
-export function QuizScreen({ classId }: { classId: string }): ReactElement {
+export const QuizScreen = observer(function QuizScreen(props: { classId: string }): ReactElement {
+  const { classId } = props;
   const { outcome, retry } = useClassContent(classId);
   const leave = (): void => goBack(`/class/${classId}`);
 
@@ -29,7 +31,7 @@ export function QuizScreen({ classId }: { classId: string }): ReactElement {
     );
   }
   return <Quiz content={outcome.value} onLeave={leave} />;
-}
+});
 
 function Quiz({ content, onLeave }: { content: ClassContent; onLeave: () => void }): ReactElement {
   const { questions } = content;
