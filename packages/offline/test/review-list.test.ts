@@ -40,6 +40,15 @@ describe('on one phone', () => {
     ]);
   });
 
+  test("questions added together keep the teacher's order after a sync and a launch", async () => {
+    const campus = await openReviewCampus({ classes: 1, everyClass: { questions: 8 } });
+    const { phone, content, ids } = campus;
+    await phone.engine.review.addQuestions(content, ids);
+    await phone.sync();
+    await phone.launch();
+    expect(phone.engine.review.entries.map(({ item }) => item.refId)).toEqual(ids);
+  });
+
   test('a downloaded class opens offline', async () => {
     const { phone, content, classRef } = await openReviewCampus();
     const { downloads, review } = phone.engine;

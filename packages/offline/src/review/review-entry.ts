@@ -1,4 +1,10 @@
-import type { ClassOutline, Discipline, ObjectiveQuestion, ReviewItem } from '@lectern/domain';
+import {
+  type ClassOutline,
+  compareText,
+  type Discipline,
+  type ObjectiveQuestion,
+  type ReviewItem,
+} from '@lectern/domain';
 import type { LocalDay } from '@lectern/domain/schedule';
 import { compareShallow } from 'mobx';
 
@@ -33,5 +39,12 @@ export function isSameEntry(a: ReviewEntry, b: ReviewEntry): boolean {
     a.scheduled === b.scheduled &&
     a.due === b.due &&
     compareShallow(a.subject, b.subject)
+  );
+}
+
+/** The same order on every device. */
+export function longestDueFirst(a: ReviewEntry, b: ReviewEntry): number {
+  return (
+    a.dueDay - b.dueDay || compareText(a.item.addedAt, b.item.addedAt) || compareText(a.key, b.key)
   );
 }

@@ -1,10 +1,4 @@
-import {
-  compareText,
-  lastChangeOf,
-  nextStamp,
-  type ClassContent,
-  type ReviewItem,
-} from '@lectern/domain';
+import { lastChangeOf, nextStamp, type ClassContent, type ReviewItem } from '@lectern/domain';
 import type { LocalDay } from '@lectern/domain/schedule';
 import { computed, makeObservable } from 'mobx';
 import { type StudyRecords, whileEnrolled } from '../account/study-records';
@@ -16,6 +10,7 @@ import { QuestionShelf } from './question-shelf';
 import { ReviewCalendar } from './review-calendar';
 import {
   isSameEntry,
+  longestDueFirst,
   type ReviewEntry,
   type ReviewObstacle,
   type ReviewSubject,
@@ -72,9 +67,7 @@ export class ReviewList implements Feature {
 
   /** Longest due first. */
   get entries(): ReviewEntry[] {
-    return this.items
-      .map((item) => this.entryFor(item))
-      .sort((a, b) => a.dueDay - b.dueDay || compareText(a.item.addedAt, b.item.addedAt));
+    return this.items.map((item) => this.entryFor(item)).sort(longestDueFirst);
   }
 
   /** Undefined unless the item is on the list. */
@@ -121,8 +114,10 @@ export class ReviewList implements Feature {
 
   /** Answers false if the class was on the list already. */
   addClass(classId: string, positionSec: number): Promise<boolean> {
-    return this.core.database.commit((batch) =>
-      this.writeAddition(batch, { kind: 'class', refId: classId }, classId, { positionSec }),
+    const { database, device } = this.core;
+    const ref = { kind: 'class', refId: classId } as const;
+    return database.commit((batch) =>
+      this.writeAddition(batch, ref, classId, device.now(), { positionSec }),
     );
   }
 
@@ -135,8 +130,10 @@ export class ReviewList implements Feature {
     await this.shelf.open();
     return this.core.database.commit((batch) => {
       this.shelf.keep(batch, questions, content.updatedAt);
-      const added = questions.map(({ id }) =>
-        this.writeAddition(batch, { kind: 'question', refId: id }, content.id),
+      // A millisecond apart, so that every device lists them in the teacher's order.
+      const firstMs = this.core.device.now() - questions.length + 1;
+      const added = questions.map(({ id }, place) =>
+        this.writeAddition(batch, { kind: 'question', refId: id }, content.id, firstMs + place),
       );
       return added.filter(Boolean).length;
     });
@@ -219,11 +216,12 @@ export class ReviewList implements Feature {
     batch: Batch,
     ref: ReviewRef,
     classId: string,
+    nowMs: number,
     place?: { positionSec: number },
   ): boolean {
     if (this.has(ref)) return false;
     const key = reviewKey(ref);
-    const change = { addedAt: this.stampAfter(this.records.get(key)), ...place };
+    const change = { addedAt: this.stampAfter(this.records.get(key), nowMs), ...place };
     this.records.write(batch, key, { ...ref, classId, change });
     return true;
   }
@@ -242,7 +240,7 @@ export class ReviewList implements Feature {
     this.records.write(batch, reviewKey(item), write);
   }
 
-  private stampAfter(item: ReviewItem | undefined): string {
-    return nextStamp(this.core.device.now(), item && lastChangeOf(item));
+  private stampAfter(item: ReviewItem | undefined, nowMs = this.core.device.now()): string {
+    return nextStamp(nowMs, item && lastChangeOf(item));
   }
 }
