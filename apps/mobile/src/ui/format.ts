@@ -67,6 +67,13 @@ export function formatTime(moment: Moment): string {
   return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
 
+const SHORT_NAME = 20;
+
+/** `Algebra · 4:12 of 10:00`. After a long name the fact gets its own line, and so stays whole. */
+export function withFact(name: string, fact: string): string {
+  return `${name}${name.length > SHORT_NAME ? '\n' : ' · '}${fact}`;
+}
+
 export function formatLevel(level: Level): string {
   return level === 'undergraduate' ? 'Undergraduate' : 'Postgraduate';
 }

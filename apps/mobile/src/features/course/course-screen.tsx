@@ -12,6 +12,7 @@ import {
   SearchField,
   SectionTitle,
   StateView,
+  withFact,
 } from '@/ui';
 import { ClassRow } from './class-row';
 import { describeCompletion } from './completion';
@@ -112,5 +113,5 @@ const kindOf = ({ kind }: CourseRow): string => kind;
 
 const CourseTitle = observer(function CourseTitle({ title }: { title: string }): ReactElement {
   const { overall } = useEngine().progress;
-  return <ScreenTitle title="Course" caption={`${title} · ${describeCompletion(overall)}`} />;
+  return <ScreenTitle title="Course" caption={withFact(title, describeCompletion(overall))} />;
 });

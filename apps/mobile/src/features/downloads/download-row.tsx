@@ -13,6 +13,7 @@ import {
   space,
   Text,
   useLargeText,
+  withFact,
 } from '@/ui';
 import { DownloadControl } from './class-controls';
 import { standingOf } from './standing';
@@ -78,12 +79,11 @@ export const CopyRow = observer(function CopyRow(
   const { title, copy } = download;
   const outline = course.classById(classId);
   const discipline = outline && course.disciplineById(outline.disciplineId);
-  const facts = [discipline?.title ?? 'No longer in your course', describeSize(download)];
   return (
     <ListRow
       testID={`download-${classId}`}
       title={title}
-      caption={facts.join(' · ')}
+      caption={withFact(discipline?.title ?? 'No longer in your course', describeSize(download))}
       onPress={outline ? () => router.push(`/class/${classId}`) : () => onOptions(classId)}
       trailing={
         <IconButton

@@ -19,6 +19,7 @@ import {
   Text,
   useLargeText,
   useTheme,
+  withFact,
 } from '@/ui';
 
 /** Home's main action: start, continue, or look back once the course is finished. */
@@ -62,7 +63,7 @@ const ClassHero = observer(function ClassHero(props: {
     <Hero
       overline={positionSec === undefined ? 'Start your first class' : 'Continue'}
       title={target.title}
-      caption={`${discipline?.title} · ${time}`}
+      caption={discipline ? withFact(discipline.title, time) : time}
       icon="play"
       onPress={start}
     >

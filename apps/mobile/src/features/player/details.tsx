@@ -9,7 +9,7 @@ import { WhileEnrolled } from '@/features/enrolment';
 import { AddToReviewButton } from '@/features/review';
 import { SummaryView } from '@/features/summary';
 import { useEngine } from '@/shell';
-import { Segmented, size, space, Text } from '@/ui';
+import { Segmented, size, space, Text, withFact } from '@/ui';
 import { Exercises } from './exercises';
 
 type Tab = 'summary' | 'exercises';
@@ -43,7 +43,7 @@ const Heading = observer(function Heading({ opened }: { opened: OpenClass }) {
     <View>
       {discipline && (
         <Text variant="caption" tone="muted">
-          {`${discipline.title} · Class ${order} of ${discipline.classes.length}`}
+          {withFact(discipline.title, `Class ${order} of ${discipline.classes.length}`)}
           {progress.isCompleted(id) && (
             <Text tone="brand" strong>
               {' · Watched'}
