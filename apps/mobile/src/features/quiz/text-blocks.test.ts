@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { blocksOf, previewOf } from './text-blocks';
 
 /** Writes inline code as «code», and a block of it as [code]. */
