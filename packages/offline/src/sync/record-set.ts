@@ -1,5 +1,5 @@
 import type { Changes } from '@lectern/domain';
-import { observable, runInAction } from 'mobx';
+import { createAtom, observable, runInAction } from 'mobx';
 import type { z } from 'zod';
 import type { Outcome } from '../api/outcome';
 import { Collection } from '../storage/collection';
@@ -41,7 +41,10 @@ export interface SyncedTable {
 export class RecordSet<Row, Write> implements SyncedTable {
   private readonly stored: Collection<Row>;
   private readonly confirmed = new Map<string, Row>();
-  private readonly shown = observable.map<string, Row>(undefined, { deep: false });
+  private readonly shown = new Map<string, Row>();
+  // Only rows that changed since the launch are observed singly: thousands would slow it.
+  private readonly changed = observable.map<string, Row | undefined>(undefined, { deep: false });
+  private readonly anyRow = createAtom('records');
 
   constructor(
     private readonly kind: RecordKind<Row, Write>,
@@ -53,10 +56,11 @@ export class RecordSet<Row, Write> implements SyncedTable {
   }
 
   get(key: string): Row | undefined {
-    return this.shown.get(key);
+    return this.changed.get(key) ?? this.shown.get(key);
   }
 
   values(): Row[] {
+    this.anyRow.reportObserved();
     return [...this.shown.values()];
   }
 
@@ -83,12 +87,15 @@ export class RecordSet<Row, Write> implements SyncedTable {
     batch.afterCommit(() => entries.forEach(([key, row]) => this.hold(key, row)));
   }
 
+  /** Call it once, before anything observes the rows. */
   async load(): Promise<void> {
-    const entries = await this.stored.readAll();
+    for (const [key, row] of await this.stored.readAll()) {
+      this.confirmed.set(key, row);
+      this.shown.set(key, row);
+    }
     runInAction(() => {
-      for (const [key, row] of entries) this.hold(key, row);
       for (const { table, key } of this.pending.all) {
-        if (table === this.kind.table && !this.shown.has(key)) this.refresh(key);
+        if (table === this.kind.table) this.refresh(key);
       }
     });
   }
@@ -112,8 +119,11 @@ export class RecordSet<Row, Write> implements SyncedTable {
     for (const write of this.pending.of(this.kind.table, key)) {
       row = this.kind.apply(row, this.payloadOf(write));
     }
+    if (row === this.shown.get(key)) return;
     if (row === undefined) this.shown.delete(key);
     else this.shown.set(key, row);
+    this.changed.set(key, row);
+    this.anyRow.reportChanged();
   }
 
   private hold(key: string, row: Row): void {
