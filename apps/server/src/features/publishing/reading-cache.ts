@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { sha256 } from '../../digest';
@@ -26,7 +25,7 @@ export function readingCacheFolder(dataDir: string): string {
 
 /** Breaks with another build, a changed text or a damaged entry, so entries need no flushing. */
 function sealOf(entry: string, text: string, json: string): string {
-  return createHash('sha256').update(`${BUILD}${entry}\0${json}\0`).update(text).digest('hex');
+  return sha256(`${BUILD}${entry}\0${json}\0${text}`);
 }
 
 function load(entry: string, text: string): string | undefined {
