@@ -61,6 +61,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
     () => (seen && end > firstRows ? data.slice(firstRows, end) : NO_ROWS),
     [data, firstRows, end, seen],
   );
+  // With no rows to draw, a new `renderItem` must not redraw FlashList.
   const render = laterRows === NO_ROWS ? undefined : renderItem;
   const scroller = useAfterPaint(
     useMemo(
@@ -93,8 +94,11 @@ function Top(): ReactNode {
 }
 
 type ScrollerProps<Item> = ListScrolling<Item> &
-  Partial<ListProps<Item>> &
-  Pick<ListProps<Item>, 'data'>;
+  Pick<
+    ListProps<Item>,
+    'data' | 'keyExtractor' | 'getItemType' | 'keyboardDismissMode' | 'testID'
+  > &
+  Partial<Pick<ListProps<Item>, 'renderItem'>>;
 
 function Scroller<Item>({ renderItem, ...passed }: ScrollerProps<Item>): ReactElement {
   const renderRow = useCallback(
